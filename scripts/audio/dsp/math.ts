@@ -1,0 +1,30 @@
+export const TWO_PI = 2 * Math.PI;
+
+export function convertDbToGain(levelDb: number): number {
+  return 10 ** (levelDb / 20);
+}
+
+export function convertGainToDb(gain: number): number {
+  return 20 * Math.log10(Math.max(gain, 1e-10));
+}
+
+export function interpolateLinear(start: number, end: number, fraction: number): number {
+  return start + (end - start) * fraction;
+}
+
+/** Returns a raised-cosine ramp: 0 for fraction <= 0, 1 for fraction >= 1. */
+export function getRamp(fraction: number): number {
+  if (fraction <= 0) return 0;
+  if (fraction >= 1) return 1;
+  return 0.5 - 0.5 * Math.cos(Math.PI * fraction);
+}
+
+/** Returns the amplitude of an exponential decay that loses 60 dB every t60Sec. */
+export function getDecay(timeSec: number, t60Sec: number): number {
+  return Math.exp((-Math.log(1000) * timeSec) / t60Sec);
+}
+
+/** Returns value modulo length, in the range [0, length) for negative values too. */
+export function wrapValue(value: number, length: number): number {
+  return ((value % length) + length) % length;
+}
