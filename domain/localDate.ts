@@ -1,0 +1,28 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** A calendar date without a time zone, as `YYYY-MM-DD`. Strings of this form sort by date. */
+export type LocalDate = string;
+
+/** A wall-clock time as `HH:mm`. */
+export type LocalTime = string;
+
+/** Parses in UTC, so that calendar arithmetic never depends on the engine's cached time zone. */
+export function parseLocalDate(localDate: LocalDate): Dayjs {
+  return dayjs.utc(localDate);
+}
+
+export function formatLocalDate(date: Dayjs): LocalDate {
+  return date.format('YYYY-MM-DD');
+}
+
+export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
+  return formatLocalDate(parseLocalDate(localDate).add(dayCount, 'day'));
+}
+
+/** Returns the number of days from `start` to `end`; negative when `end` is earlier. */
+export function countDaysBetween(start: LocalDate, end: LocalDate): number {
+  return parseLocalDate(end).diff(parseLocalDate(start), 'day');
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from './subscription';
+
+export interface CalendarPreferences {
+  /** 0 is Sunday and 1 is Monday. */
+  firstWeekday: number;
+  uses24HourClock: boolean;
+}
+
+export interface Clock {
+  /** Returns milliseconds since the epoch. */
+  getNow(): number;
+  /** Returns the IANA name of the device's current time zone. */
+  getTimeZone(): string;
+  getCalendarPreferences(): CalendarPreferences;
+  /** Calls `listener` at the start of every minute while the app runs. */
+  addMinuteListener(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,13 @@
+import type { Phase } from '../domain/breathPattern';
+
+/** The small device capabilities that hold no state of their own. */
+export interface Device {
+  appVersion: string;
+  createUuid(): string;
+  openSystemSettings(): void;
+  setKeepAwake(isOn: boolean): void;
+  /** Plays a vibration that differs between inhale, hold and exhale. */
+  vibrateForPhase(phase: Phase): void;
+  vibrateForSelection(): void;
+  hideSplashScreen(): void;
+}

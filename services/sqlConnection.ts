@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's asynchronous API that the app uses. */
+export interface SqlConnection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>;
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
+  closeAsync(): Promise<void>;
+}
+
+export type OpenSqlConnection = () => Promise<SqlConnection>;

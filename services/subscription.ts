@@ -1,0 +1,2 @@
+/** Removes the listener that the call which returned it added. */
+export type Unsubscribe = () => void;
