@@ -1,0 +1,51 @@
+import {
+  AuthorizationStatus,
+  authorizationStatusFor,
+  CategoryValueNotApplicable,
+  deleteObjects,
+  isHealthDataAvailable,
+  requestAuthorization,
+  saveCategorySample,
+} from '@kingstinct/react-native-healthkit';
+import type { Health, HealthPermission } from '../health';
+
+const SAMPLE_TYPE = 'HKCategoryTypeIdentifierMindfulSession';
+
+const PERMISSION_BY_STATUS: Record<AuthorizationStatus, HealthPermission> = {
+  [AuthorizationStatus.notDetermined]: 'undetermined',
+  [AuthorizationStatus.sharingDenied]: 'denied',
+  [AuthorizationStatus.sharingAuthorized]: 'granted',
+};
+
+async function getPermission(): Promise<HealthPermission> {
+  if (!isHealthDataAvailable()) return 'unavailable';
+  return PERMISSION_BY_STATUS[authorizationStatusFor(SAMPLE_TYPE)];
+}
+
+export function createHealth(): Health {
+  return {
+    storeName: 'Apple Health',
+    getPermission,
+    async requestPermission() {
+      // The result tells only that the prompt ended, not what the user chose.
+      if (isHealthDataAvailable()) await requestAuthorization({ toShare: [SAMPLE_TYPE] });
+      return getPermission();
+    },
+    async writeSample({ sessionId, startedAt, endedAt }) {
+      const sample = await saveCategorySample(
+        SAMPLE_TYPE,
+        CategoryValueNotApplicable.notApplicable,
+        new Date(startedAt),
+        new Date(endedAt),
+        // These are HealthKit's raw keys; the library's typed `HKSyncIdentifier` is not one. A
+        // higher version replaces the stored sample, so the id of a retry is the stored one.
+        { HKMetadataKeySyncIdentifier: sessionId, HKMetadataKeySyncVersion: Date.now() },
+      );
+      if (!sample) throw new Error(`HealthKit saved no sample for sessionId ${sessionId}`);
+      return sample.uuid;
+    },
+    async deleteSample(sampleId) {
+      await deleteObjects(SAMPLE_TYPE, { uuid: sampleId });
+    },
+  };
+}
