@@ -1,0 +1,7 @@
+export type TimeOfDay = 'morning' | 'day' | 'evening' | 'night';
+
+export function getTimeOfDay(hour: number): TimeOfDay {
+  if (hour < 5 || hour >= 21) return 'night';
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'day' : 'evening';
+}

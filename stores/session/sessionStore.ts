@@ -1,0 +1,35 @@
+import type { ActiveSession, Session } from '../../domain/session';
+import type { SessionPlayback } from './SessionPlayback';
+
+export type PauseReason = 'user' | 'interruption' | 'failure';
+
+export interface SessionResult {
+  session: Session;
+  isSaved: boolean;
+}
+
+export interface SessionState {
+  status: 'idle' | 'starting' | 'playing' | 'paused' | 'resuming' | 'saving';
+  /** The running session, or the last one until the next starts. */
+  activeSession: ActiveSession | null;
+  /** The playback position of the track, which is the session's only clock. */
+  positionSec: number;
+  pauseReason: PauseReason;
+  /** Exists while playing, and on through the tail after the session has been saved. */
+  playback: SessionPlayback | null;
+  result: SessionResult | null;
+}
+
+export const INITIAL_SESSION_STATE: SessionState = {
+  status: 'idle',
+  activeSession: null,
+  positionSec: 0,
+  pauseReason: 'user',
+  playback: null,
+  result: null,
+};
+
+/** Returns the session between Start and its save, or `null` outside that time. */
+export function getRunningSession(state: SessionState): ActiveSession | null {
+  return state.status === 'idle' ? null : state.activeSession;
+}
