@@ -1,0 +1,52 @@
+import type { Icon, IconWeight } from 'phosphor-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
+import { useColors } from '../../hooks/useTheme';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: Icon;
+  label: string;
+  onPress: () => void;
+  color?: string;
+  backgroundColor?: string;
+  weight?: IconWeight;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon: ButtonIcon,
+  label,
+  onPress,
+  color,
+  backgroundColor,
+  weight = 'bold',
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor }]}
+    >
+      <ButtonIcon
+        color={isDisabled ? colors.track : (color ?? colors.text)}
+        size={22}
+        weight={weight}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: RADIUS.pill,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+  },
+});

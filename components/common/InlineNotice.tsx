@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+
+interface InlineNoticeProps {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A lasting message inside a screen, with the action that resolves it. */
+export function InlineNotice({ message, action }: InlineNoticeProps): ReactElement {
+  useAnnouncement(message);
+  return (
+    <Card color="accentSurface" style={[styles.notice, action && styles.withAction]}>
+      <AppText variant="small">{message}</AppText>
+      {action && <Button {...action} style={styles.action} variant="link" />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingVertical: 12 },
+  withAction: { paddingBottom: 0 },
+  action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+});
