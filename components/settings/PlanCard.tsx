@@ -1,0 +1,49 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useIsPro } from '../../hooks/useStores';
+import { useColors } from '../../hooks/useTheme';
+import { openPaywall } from '../../stores/proStore';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Mascot } from '../common/Mascot';
+import { Touchable } from '../common/Touchable';
+
+const FREE_PLAN = { title: 'Free plan', subtitle: 'See what Pro adds' };
+const PRO_PLAN = { title: 'Stillspring Pro', subtitle: 'Everything is unlocked' };
+
+/** Shows the user's plan. For a free user it opens the Paywall. */
+export function PlanCard(): ReactElement {
+  const app = useAppContext();
+  const colors = useColors();
+  const isPro = useIsPro();
+  const { title, subtitle } = isPro ? PRO_PLAN : FREE_PLAN;
+
+  const card = (
+    <Card color="accentSurfaceStrong" style={styles.card}>
+      <Mascot pose="hold" size={60} />
+      <View style={styles.texts}>
+        <AppText variant="sectionTitle">{title}</AppText>
+        <AppText variant="small">{subtitle}</AppText>
+      </View>
+      {isPro ? (
+        <SealCheckIcon color={colors.accentText} size={26} weight="fill" />
+      ) : (
+        <CaretRightIcon color={colors.text} size={16} weight="bold" />
+      )}
+    </Card>
+  );
+  if (isPro) return card;
+  return (
+    <Touchable accessibilityLabel={`${title}, ${subtitle}`} onPress={() => openPaywall(app)}>
+      {card}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', flexDirection: 'row', gap: 14, paddingVertical: 8 },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
+import type { ReactElement } from 'react';
+import { REMINDER_TIME } from '../../domain/reminders';
+import { formatTimeOfDay } from '../../domain/text';
+import { useAppContext } from '../../hooks/useAppContext';
+import { useCalendarStore, usePermissionStore, useSettingsStore } from '../../hooks/useStores';
+import { setReminderOn } from '../../stores/actions/syncReminders';
+import { SwitchRow } from '../common/Rows';
+import { PermissionNotice } from './PermissionNotice';
+
+export function ReminderRow(): ReactElement {
+  const app = useAppContext();
+  const reminderOn = useSettingsStore((settings) => settings.reminderOn);
+  const isDenied = usePermissionStore((permissions) => permissions.notifications === 'denied');
+  const uses24HourClock = useCalendarStore((calendar) => calendar.uses24HourClock);
+  return (
+    <>
+      <SwitchRow
+        icon={MoonStarsIcon}
+        isOn={reminderOn && !isDenied}
+        onChange={(isOn) => void setReminderOn(app, isOn)}
+        subtitle={`${formatTimeOfDay(REMINDER_TIME, uses24HourClock)}, on days you haven’t practiced`}
+        title="Streak reminder"
+      />
+      {isDenied && <PermissionNotice message="Notifications are off in system settings" />}
+    </>
+  );
+}
