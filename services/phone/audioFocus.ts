@@ -4,7 +4,7 @@ import type { AudioFocus } from '../audioFocus';
 
 /** On iOS the audio session holds focus, and expo-audio pauses when headphones are unplugged. */
 const SYSTEM_MANAGED_FOCUS: AudioFocus = {
-  requestFocus() {},
+  async requestFocus() {},
   abandonFocus() {},
   addBecomingNoisyListener: () => () => {},
 };

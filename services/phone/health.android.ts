@@ -1,5 +1,5 @@
 import {
-  deleteRecordsByUuids,
+  deleteRecordsByTimeRange,
   getGrantedPermissions,
   initialize,
   insertRecords,
@@ -37,25 +37,33 @@ export function createHealth(): Health {
       return getPermission();
     },
     async writeSample({ sessionId, startedAt, endedAt }) {
+      const startTime = new Date(startedAt).toISOString();
+      const endTime = new Date(endedAt).toISOString();
       await initialize();
       await insertRecords([
         {
           recordType: RECORD_TYPE,
           mindfulnessSessionType: MindfulnessSessionType.MEDITATION,
-          startTime: new Date(startedAt).toISOString(),
-          endTime: new Date(endedAt).toISOString(),
+          startTime,
+          endTime,
           metadata: {
+            // A second write with the same client record id updates the record.
             clientRecordId: sessionId,
             recordingMethod: RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
           },
         },
       ]);
-      // The client record id names the same record after any number of writes.
-      return sessionId;
+      return `${startTime}/${endTime}`;
     },
+    // Deleting by record id fails once the user has removed the record, so the sample id is its
+    // ISO 8601 interval. A range matches only this app's records, and sessions never overlap.
     async deleteSample(sampleId) {
+      const [startTime, endTime] = sampleId.split('/');
+      if (!startTime || !endTime) {
+        throw new RangeError(`sampleId must be an ISO 8601 interval, received ${sampleId}`);
+      }
       await initialize();
-      await deleteRecordsByUuids(RECORD_TYPE, [], [sampleId]);
+      await deleteRecordsByTimeRange(RECORD_TYPE, { operator: 'between', startTime, endTime });
     },
   };
 }

@@ -10,6 +10,8 @@ import {
 import type { Health, HealthPermission } from '../health';
 
 const SAMPLE_TYPE = 'HKCategoryTypeIdentifierMindfulSession';
+/** `HKError.errorNoData`. The library passes a native error on only as its description. */
+const NO_DATA_ERROR_PATTERN = /com\.apple\.healthkit Code=11\b/;
 
 const PERMISSION_BY_STATUS: Record<AuthorizationStatus, HealthPermission> = {
   [AuthorizationStatus.notDetermined]: 'undetermined',
@@ -45,7 +47,11 @@ export function createHealth(): Health {
       return sample.uuid;
     },
     async deleteSample(sampleId) {
-      await deleteObjects(SAMPLE_TYPE, { uuid: sampleId });
+      try {
+        await deleteObjects(SAMPLE_TYPE, { uuid: sampleId });
+      } catch (error) {
+        if (!NO_DATA_ERROR_PATTERN.test(String(error))) throw error;
+      }
     },
   };
 }

@@ -18,7 +18,7 @@ export function createWatchLink(): WatchLink {
     acknowledgeMessage: (messageId) => link.acknowledgeMessage(messageId),
     requestSampleDeletion: (sessionId) => link.requestSampleDeletion(sessionId),
     addMessageListener(listener) {
-      const subscription = link.addListener('onMessage', () => listener());
+      const subscription = link.addListener('onWatchMessage', () => listener());
       return () => subscription.remove();
     },
   };
