@@ -29,7 +29,7 @@ export function createRowError(row: CsvRow, cause: string): InvalidFileError {
 }
 
 export function createTruncationError(row: CsvRow): InvalidFileError {
-  return createRowError(row, 'it is incomplete. The file may be cut off, so try a fresh copy.');
+  return createRowError(row, 'values are missing. The file may be cut off, so try a fresh copy.');
 }
 
 /** Returns the error for a cell's `value`. `cause` continues the sentence that quotes the value. */

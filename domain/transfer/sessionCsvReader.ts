@@ -15,18 +15,17 @@ import { SESSION_CSV_COLUMNS, unescapeFormula, type SessionCsvField } from './se
 import { MAX_DURATION_SEC, type SessionStart } from './sessionTime';
 
 const keywordSchema = z.string().trim().toLowerCase();
-const textSchema = z.string().transform(unescapeFormula);
-/** Decimals are only zeros, and at most two: `1.200` could be a thousands separator. */
+/** Also reads `1,200`, `1.200` and `1 200`, and decimals that are zero, as spreadsheets write them. */
 const wholeNumberSchema = keywordSchema
-  .regex(/^\d+([.,]00?)?$/)
-  .transform((text) => parseInt(text));
+  .regex(/^(\d+|[1-9][\s,.]\d{3})([.,]00?)?$/)
+  .transform((text) => Number(text.replace(/[.,]00?$/, '').replace(/\D/, '')));
 const secondsSchema = wholeNumberSchema.pipe(z.number().max(MAX_DURATION_SEC));
 
 const SECONDS_CAUSE = 'isn’t a whole number of seconds, like 1200.';
 
 /** For each field that is read: its schema, and the end of the sentence that rejects a cell. */
 const FIELD_RULES = {
-  title: { schema: textSchema.pipe(z.string().regex(/\S/)), cause: 'isn’t a title.' },
+  title: { schema: z.string().trim().min(1).transform(unescapeFormula), cause: 'isn’t a title.' },
   kind: {
     schema: keywordSchema.pipe(z.enum(SESSION_KINDS)),
     cause: 'isn’t timer, breath or guided.',
@@ -39,12 +38,15 @@ const FIELD_RULES = {
     cause: 'isn’t a mood from 1 to 5.',
   },
   reflection: {
-    schema: textSchema.pipe(reflectionSchema),
+    schema: z.string().transform(unescapeFormula).pipe(reflectionSchema),
     cause: `is longer than ${formatNumber(MAX_REFLECTION_LENGTH)} characters.`,
   },
   actualSec: { schema: secondsSchema, cause: SECONDS_CAUSE },
   plannedSec: { schema: secondsSchema, cause: SECONDS_CAUSE },
-  completed: { schema: keywordSchema.pipe(z.stringbool()), cause: 'isn’t yes or no.' },
+  completed: {
+    schema: keywordSchema.pipe(z.stringbool({ truthy: ['yes', 'true'], falsy: ['no', 'false'] })),
+    cause: 'isn’t yes or no.',
+  },
 } satisfies Partial<Record<SessionCsvField, { schema: z.ZodType; cause: string }>>;
 
 function readRow(
