@@ -82,3 +82,9 @@ export const FIRST_FREE_MEDITATION = GUIDED_MEDITATIONS[0];
 export function findGuidedMeditation(guidedId: string | null): CatalogMeditation | undefined {
   return GUIDED_MEDITATIONS.find((meditation) => meditation.id === guidedId);
 }
+
+export function getGuidedMeditation(guidedId: string): CatalogMeditation {
+  const meditation = findGuidedMeditation(guidedId);
+  if (!meditation) throw new Error(`guidedId must name a meditation, received "${guidedId}"`);
+  return meditation;
+}

@@ -2,8 +2,6 @@ import anxietyReliefCaptions from '../assets/audio/guided/anxiety-relief.json';
 import anxietyReliefFile from '../assets/audio/guided/anxiety-relief.m4a';
 import bodyRelaxationCaptions from '../assets/audio/guided/body-relaxation.json';
 import bodyRelaxationFile from '../assets/audio/guided/body-relaxation.m4a';
-import walkingCaptions from '../assets/audio/guided/walking.json';
-import walkingFile from '../assets/audio/guided/walking.m4a';
 import bodyScanCaptions from '../assets/audio/guided/body-scan.json';
 import bodyScanFile from '../assets/audio/guided/body-scan.m4a';
 import breathAwarenessCaptions from '../assets/audio/guided/breath-awareness.json';
@@ -20,8 +18,10 @@ import sleepCaptions from '../assets/audio/guided/sleep.json';
 import sleepFile from '../assets/audio/guided/sleep.m4a';
 import stressResetCaptions from '../assets/audio/guided/stress-reset.json';
 import stressResetFile from '../assets/audio/guided/stress-reset.m4a';
+import walkingCaptions from '../assets/audio/guided/walking.json';
+import walkingFile from '../assets/audio/guided/walking.m4a';
 import type { Caption } from '../domain/guided';
-import { findGuidedMeditation, type GuidedId } from './guidedCatalog';
+import { getGuidedMeditation, type GuidedId } from './guidedCatalog';
 
 interface Narration {
   file: number;
@@ -43,7 +43,5 @@ const NARRATIONS: Record<GuidedId, Narration> = {
 };
 
 export function getNarration(guidedId: string): Narration {
-  const meditation = findGuidedMeditation(guidedId);
-  if (!meditation) throw new Error(`guidedId must name a meditation, received "${guidedId}"`);
-  return NARRATIONS[meditation.id];
+  return NARRATIONS[getGuidedMeditation(guidedId).id];
 }

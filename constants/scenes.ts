@@ -9,7 +9,10 @@ import type { Artwork } from './artwork';
 export interface OverlayColors {
   text: string;
   textSecondary: string;
+  /** Over the sky. */
   control: string;
+  /** Over the ground. */
+  playerControl: string;
   ringTrack: string;
   statusBar: 'light' | 'dark';
 }
@@ -27,6 +30,7 @@ export const DAYLIGHT_OVERLAY: OverlayColors = {
   text: '#2A2522',
   textSecondary: '#514A44',
   control: 'rgba(255, 255, 255, 0.92)',
+  playerControl: '#FFFFFF',
   ringTrack: 'rgba(255, 255, 255, 0.75)',
   statusBar: 'dark',
 };
@@ -35,6 +39,7 @@ export const NIGHT_OVERLAY: OverlayColors = {
   text: '#F6F1E8',
   textSecondary: '#C5CDDA',
   control: 'rgba(12, 21, 37, 0.72)',
+  playerControl: 'rgba(255, 255, 255, 0.14)',
   ringTrack: 'rgba(255, 255, 255, 0.14)',
   statusBar: 'light',
 };

@@ -1,5 +1,11 @@
 import { getCycleSec, getPhaseSec, PHASES, type BreathTiming, type Phase } from './breathPattern';
-import { MAX_DURATION_MIN } from './sessionPlan';
+import {
+  getElapsedSec,
+  getEndPositionSec,
+  getLeadInSec,
+  MAX_DURATION_MIN,
+  type BreathPlan,
+} from './sessionPlan';
 
 export interface PhaseSpan {
   phase: Phase;
@@ -63,3 +69,19 @@ export function getBreathLevel(timing: BreathTiming, elapsedSec: number): number
   if (offsetSec >= exhaleStartSec + exhaleSec) return 0;
   return (1 + Math.cos((Math.PI * (offsetSec - exhaleStartSec)) / exhaleSec)) / 2;
 }
+
+/** Returns the breath at a position of the session's track, or `null` before and after the practice. */
+export function getBreathStateAtPosition(
+  plan: BreathPlan,
+  positionSec: number,
+): BreathState | null {
+  const isPracticing = positionSec >= getLeadInSec(plan) && positionSec < getEndPositionSec(plan);
+  return isPracticing ? getBreathState(plan.timing, getElapsedSec(plan, positionSec)) : null;
+}
+
+export const PHASE_INSTRUCTIONS: Record<Phase, string> = {
+  inhale: 'Breathe in',
+  holdIn: 'Hold',
+  exhale: 'Breathe out',
+  holdOut: 'Hold',
+};

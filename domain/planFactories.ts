@@ -1,4 +1,4 @@
-import { getCycleCountForMinutes } from './breathing';
+import { getCycleCountForMinutes, getMaxCycleCount } from './breathing';
 import { breathTimingSchema, type BreathPattern } from './breathPattern';
 import type { GuidedMeditation } from './guided';
 import type { BreathPlan, GuidedPlan, SessionPlan, TimerPlan } from './sessionPlan';
@@ -21,6 +21,13 @@ export function createTimerPlan(preferences: Preferences): TimerPlan {
     leadInSec: preferences.leadInSec,
     presetSoundIds: null,
   };
+}
+
+/** Returns the cycle count of the remembered setup, within the ceiling of this pattern. */
+export function getChosenCycleCount(pattern: BreathPattern, preferences: Preferences): number {
+  return preferences.breathUnit === 'minutes'
+    ? getCycleCountForMinutes(pattern, preferences.breathDurationMin)
+    : Math.min(preferences.breathCycleCount, getMaxCycleCount(pattern));
 }
 
 export function createBreathPlan(

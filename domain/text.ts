@@ -25,3 +25,8 @@ export function formatTimeOfDay(localTime: string, uses24HourClock: boolean): st
   const hour = Number(localTime.slice(0, 2));
   return `${hour % 12 || 12}${localTime.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
+
+/** Formats the length of a plan as `5 min`, or as `1:16` when it is not a whole number of minutes. */
+export function formatLength(durationSec: number): string {
+  return durationSec % 60 === 0 ? `${durationSec / 60} min` : formatDuration(durationSec);
+}

@@ -4,6 +4,7 @@ import type { SessionPlan } from '../domain/sessionPlan';
 import { getStreak, type Streak } from '../domain/streak';
 import type { AppContext } from './appContext';
 import { readCalendarState } from './calendarStore';
+import { updateSettings } from './settingsStore';
 
 export interface PracticeState {
   todayMinutes: number;
@@ -40,6 +41,9 @@ export function incrementRevision(app: AppContext): void {
   app.practiceStore.setState(({ revision }) => ({ revision: revision + 1 }));
 }
 
+/** Also ends the offer to turn notifications on, which only the first banner makes. */
 export function dismissMilestone(app: AppContext): void {
+  if (app.practiceStore.getState().milestone === null) return;
+  void updateSettings(app, { hasOfferedNotifications: true });
   app.practiceStore.setState({ milestone: null });
 }

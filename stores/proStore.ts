@@ -33,6 +33,16 @@ export function openPaywall(app: AppContext, onUnlock?: () => void): void {
   app.proStore.setState({ paywallRequest: { onUnlock } });
 }
 
+export function clearPaywallRequest(app: AppContext): void {
+  app.proStore.setState({ paywallRequest: null });
+}
+
+/** Runs `action` at once, or after a purchase on the Paywall when it `isLocked`. */
+export function runWhenUnlocked(app: AppContext, isLocked: boolean, action: () => void): void {
+  if (isLocked) openPaywall(app, action);
+  else action();
+}
+
 /** Resolves to the store's answer, or to `null` when there is none and the last status is kept. */
 export async function refreshProStatus(app: AppContext): Promise<boolean | null> {
   const requestNumber = app.proStore.getState().statusRequestNumber + 1;

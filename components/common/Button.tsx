@@ -1,4 +1,4 @@
-import type { Icon } from 'phosphor-react-native';
+import type { Icon, IconWeight } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../constants/colors';
@@ -21,6 +21,7 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   icon?: Icon;
+  iconWeight?: IconWeight;
   isDisabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -31,6 +32,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: ButtonIcon,
+  iconWeight = 'fill',
   isDisabled,
   isBusy,
   style,
@@ -54,7 +56,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && ButtonIcon && <ButtonIcon color={colors[color]} size={20} weight="fill" />}
+      {!isBusy && ButtonIcon && <ButtonIcon color={colors[color]} size={20} weight={iconWeight} />}
       <AppText
         color={color}
         isCentered

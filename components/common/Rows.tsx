@@ -1,4 +1,4 @@
-import type { Icon } from 'phosphor-react-native';
+import type { Icon, IconWeight } from 'phosphor-react-native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 interface RowLabelProps {
   icon: Icon;
+  iconWeight?: IconWeight;
   title: string;
   subtitle?: string;
   value?: string;
@@ -20,6 +21,7 @@ interface RowLabelProps {
 
 function RowLabel({
   icon: RowIcon,
+  iconWeight = 'fill',
   title,
   subtitle,
   value,
@@ -29,7 +31,11 @@ function RowLabel({
   const colors = useColors();
   return (
     <>
-      <RowIcon color={isDestructive ? colors.danger : colors.accentIcon} size={22} weight="fill" />
+      <RowIcon
+        color={isDestructive ? colors.danger : colors.accentIcon}
+        size={22}
+        weight={iconWeight}
+      />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText

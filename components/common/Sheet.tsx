@@ -92,8 +92,8 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessibilityLabel={null}
-      accessibilityRole={null}
+      accessibilityLabel={title}
+      accessibilityRole="none"
       // Otherwise iOS reads the whole sheet as one element.
       accessible={false}
       // A sideways drag belongs to a slider, not to the sheet.

@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
-interface AdjustableOptions {
+export interface AdjustableOptions {
   label: string;
   value: number;
   min: number;

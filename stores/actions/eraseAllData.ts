@@ -1,7 +1,6 @@
 import { eraseTables } from '../../db/eraseTables';
 import type { AppContext } from '../appContext';
 import { runOrNotify, showNotice } from '../noticeStore';
-import { dismissMilestone } from '../practiceStore';
 import { clearSoundSelection } from '../soundStore';
 import { reloadStoredData } from './reloadStoredData';
 import { syncServices } from './syncServices';
@@ -16,7 +15,7 @@ export async function eraseAllData(app: AppContext): Promise<void> {
   );
   if (!isErased) return;
 
-  dismissMilestone(app);
+  app.practiceStore.setState({ milestone: null });
   const { documents, trackStorage } = app.services;
   const results = await Promise.allSettled([
     reloadStoredData(app),

@@ -50,7 +50,7 @@ export class SessionPlayback {
   async play(startPositionSec: number): Promise<void> {
     this.positionSec = startPositionSec;
     if (startPositionSec > 0) await this.player.seekTo(startPositionSec);
-    this.services.audioFocus.requestFocus();
+    await this.services.audioFocus.requestFocus();
     this.services.device.setKeepAwake(true);
     this.player.showOnLockScreen(this.plan.title);
     this.player.play();

@@ -14,15 +14,17 @@ import { INITIAL_SESSION_STATE, type PauseReason } from './sessionStore';
 
 const CHECKPOINT_INTERVAL_SEC = 15;
 
+export function isPlanLocked(plan: SessionPlan, isPro: boolean): boolean {
+  const meditation = plan.kind === 'guided' ? findGuidedMeditation(plan.guidedId) : undefined;
+  return meditation !== undefined && isMeditationLocked(meditation, isPro);
+}
+
 /** Starts `plan`, unless a session is running. A locked meditation opens the Paywall first. */
 export async function startSession(app: AppContext, plan: SessionPlan): Promise<void> {
   const { status, playback } = app.sessionStore.getState();
   if (status !== 'idle') return;
   const { isPro } = app.settingsStore.getState();
-  const meditation = plan.kind === 'guided' ? findGuidedMeditation(plan.guidedId) : undefined;
-  if (meditation && isMeditationLocked(meditation, isPro)) {
-    return openPaywall(app, () => void startSession(app, plan));
-  }
+  if (isPlanLocked(plan, isPro)) return openPaywall(app, () => void startSession(app, plan));
 
   playback?.release();
   const { clock, device } = app.services;

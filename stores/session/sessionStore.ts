@@ -3,10 +3,10 @@ import type { SessionPlayback } from './SessionPlayback';
 
 export type PauseReason = 'user' | 'interruption' | 'failure';
 
-export interface SessionResult {
+export type SessionResult = {
   session: Session;
   isSaved: boolean;
-}
+};
 
 export interface SessionState {
   status: 'idle' | 'starting' | 'playing' | 'paused' | 'resuming' | 'saving';
@@ -32,4 +32,8 @@ export const INITIAL_SESSION_STATE: SessionState = {
 /** Returns the session between Start and its save, or `null` outside that time. */
 export function getRunningSession(state: SessionState): ActiveSession | null {
   return state.status === 'idle' ? null : state.activeSession;
+}
+
+export function isSessionPaused(state: SessionState): boolean {
+  return state.status === 'paused' || state.status === 'resuming';
 }

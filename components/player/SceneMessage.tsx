@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { RADIUS } from '../../constants/layout';
+import { getNarration } from '../../constants/narrations';
+import type { OverlayColors } from '../../constants/scenes';
+import { findCaption } from '../../domain/guided';
+import type { GuidedPlan, TimerPlan } from '../../domain/sessionPlan';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useSessionStore } from '../../hooks/useStores';
+import { AppText } from '../common/AppText';
+import { getPauseMessage } from './pauseMessages';
+
+/** The bubble above the mascot: the spoken line of a meditation, or the reason for a pause. */
+export function SceneMessage({
+  plan,
+  overlay,
+}: {
+  plan: TimerPlan | GuidedPlan;
+  overlay: OverlayColors;
+}): ReactElement {
+  const pauseMessage = useSessionStore(getPauseMessage);
+  const caption = useSessionStore(({ positionSec }) =>
+    plan.kind === 'guided' ? findCaption(getNarration(plan.guidedId).captions, positionSec) : null,
+  );
+  const message = pauseMessage ?? caption;
+  useAnnouncement(pauseMessage);
+
+  return (
+    <View style={styles.slot}>
+      {message !== null && (
+        <Animated.View
+          key={message}
+          entering={FadeIn.duration(400)}
+          style={[styles.bubble, { backgroundColor: overlay.control }]}
+        >
+          <AppText
+            isCentered
+            maxFontSizeMultiplier={1.5}
+            style={{ color: overlay.text }}
+            testID="player.message"
+          >
+            {message}
+          </AppText>
+        </Animated.View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height, so that the ring does not move as lines come and go; a long line grows upward.
+  slot: { alignSelf: 'stretch', height: 96 },
+  bubble: {
+    alignSelf: 'center',
+    borderRadius: RADIUS.card,
+    bottom: 10,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    position: 'absolute',
+  },
+});

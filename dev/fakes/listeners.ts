@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '../../services/subscription';
+
+export interface Listeners<Event> {
+  add(listener: (event: Event) => void): Unsubscribe;
+  emit(event: Event): void;
+}
+
+export function createListeners<Event = void>(): Listeners<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    add(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+  };
+}
