@@ -98,6 +98,7 @@ export function HistoryTab(): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadMoreSessions}
         renderItem={renderItem}
+        testID="history.list"
       />
       {isMonthPickerOpen && (
         <MonthPickerSheet
