@@ -1,7 +1,8 @@
-import { CommonActions, type NavigationContainerRef } from '@react-navigation/native';
+import type { NavigationContainerRef, Route } from '@react-navigation/native';
 import type { Unsubscribe } from '../services/subscription';
 import type { AppContext } from '../stores/appContext';
 import { closeDialog } from '../stores/dialogStore';
+import { hasSessionStarted } from '../stores/session/sessionStore';
 import type { RootStackParamList } from './routes';
 
 type Navigator = NavigationContainerRef<RootStackParamList>;
@@ -9,14 +10,18 @@ type Navigator = NavigationContainerRef<RootStackParamList>;
 /** Screens that have done their job once a session starts or ends. Others may hold typed text. */
 const TRANSIENT_SCREENS = ['TimerSetup', 'Paywall', 'Player'];
 
-function replaceTransientScreens(
+function openSessionScreen(
+  app: AppContext,
   navigator: Navigator,
-  route: { name: keyof RootStackParamList; params?: object },
+  route: Omit<Route<'Player' | 'PostSession'>, 'key'>,
 ): void {
-  navigator.dispatch((state) => {
-    const routes = [...state.routes.filter(({ name }) => !TRANSIENT_SCREENS.includes(name)), route];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
+  closeDialog(app, false);
+  const state = navigator.getRootState();
+  const routes = [
+    ...state.routes.filter(({ name }) => !TRANSIENT_SCREENS.includes(name)),
+    { ...route, key: `${route.name}-${app.sessionStore.getState().activeSession?.id}` },
+  ];
+  navigator.resetRoot({ ...state, routes, index: routes.length - 1 });
 }
 
 /**
@@ -24,22 +29,17 @@ function replaceTransientScreens(
  * voice shortcut and a session that ends on a locked phone all navigate the same way.
  */
 export function followStores(app: AppContext, navigator: Navigator): Unsubscribe {
-  function openSessionScreen(route: Parameters<typeof replaceTransientScreens>[1]): void {
-    closeDialog(app, false);
-    replaceTransientScreens(navigator, route);
-  }
-
   // A shortcut can act before the navigator is ready, and an error screen can rebuild it mid-session.
-  if (!['idle', 'starting'].includes(app.sessionStore.getState().status))
-    replaceTransientScreens(navigator, { name: 'Player' });
+  const initialStatus = app.sessionStore.getState().status;
+  if (initialStatus !== 'idle' && initialStatus !== 'starting')
+    openSessionScreen(app, navigator, { name: 'Player' });
   if (app.proStore.getState().paywallRequest) navigator.navigate('Paywall');
 
   const subscriptions = [
-    app.sessionStore.subscribe(({ status, result }, previous) => {
-      if (status === 'playing' && previous.status === 'starting')
-        openSessionScreen({ name: 'Player' });
-      if (result && result !== previous.result)
-        openSessionScreen({ name: 'PostSession', params: result });
+    app.sessionStore.subscribe((state, previous) => {
+      if (hasSessionStarted(state, previous)) openSessionScreen(app, navigator, { name: 'Player' });
+      if (state.result && state.result !== previous.result)
+        openSessionScreen(app, navigator, { name: 'PostSession', params: state.result });
     }),
     app.proStore.subscribe(({ paywallRequest }, previous) => {
       if (paywallRequest && paywallRequest !== previous.paywallRequest)

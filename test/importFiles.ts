@@ -23,3 +23,7 @@ export function readImportText(text, timeZone = 'UTC') {
 export function createJournalEntry(text = 'Settled quickly.') {
   return { id: randomUUID(), mood: 4, text, createdAt: 1799651400000, updatedAt: 1799651460000 };
 }
+
+export function createFixtureDocument(name) {
+  return { name, text: readFixture(name).toString() };
+}

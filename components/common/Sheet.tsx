@@ -19,6 +19,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useColors } from '../../hooks/useTheme';
+import { hasSessionStarted } from '../../stores/session/sessionStore';
 import { AppText } from './AppText';
 import { Heading } from './Heading';
 import { useIsTopSheet } from './SheetHost';
@@ -84,8 +85,8 @@ export function Sheet({
   useEffect(() => {
     modalRef.current?.present();
     // A session can start from a voice shortcut, and no sheet may keep previewing sound beneath it.
-    return sessionStore.subscribe(({ status }, previous) => {
-      if (status === 'playing' && previous.status === 'starting') modalRef.current?.dismiss();
+    return sessionStore.subscribe((state, previous) => {
+      if (hasSessionStarted(state, previous)) modalRef.current?.dismiss();
     });
   }, [sessionStore]);
 

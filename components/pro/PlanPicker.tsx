@@ -56,8 +56,9 @@ const styles = StyleSheet.create({
   plan: {
     borderRadius: RADIUS.card,
     borderWidth: 2,
+    flexBasis: 0,
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: 120,
     paddingHorizontal: 14,
     paddingVertical: 10,
   },

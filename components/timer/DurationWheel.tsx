@@ -1,8 +1,7 @@
 import WheelPicker, {
   useScrollContentOffset,
-  usePickerItemHeight,
   withVirtualized,
-  type RenderItemProps,
+  type RenderItemContainerProps,
 } from '@quidone/react-native-wheel-picker';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -13,31 +12,44 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { getAdjustableProps } from '../common/getAdjustableProps';
+import { Touchable } from '../common/Touchable';
 
 const VirtualizedWheel = withVirtualized(WheelPicker);
 const ITEMS = Array.from({ length: MAX_DURATION_MIN }, (_, index) => ({ value: index + 1 }));
-const ITEM_HEIGHT = 58;
+const ITEM_HEIGHT = 50;
 
-/** Grows as it reaches the middle of the wheel. */
-function WheelItem({ item, index }: RenderItemProps<{ value: number }>): ReactElement {
-  const itemHeight = usePickerItemHeight();
-  const scale = useScrollContentOffset().interpolate({
-    inputRange: [index - 1, index, index + 1].map((itemIndex) => itemIndex * itemHeight),
-    outputRange: [0.62, 1, 0.62],
-    extrapolate: 'clamp',
-  });
+type WheelItemProps = RenderItemContainerProps<{ value: number }>;
+
+/** Grows and darkens toward the middle. It replaces the library's item, which is bent around a drum. */
+function WheelItem({ item, index, listRef }: Omit<WheelItemProps, 'key'>): ReactElement {
+  const scrollOffset = useScrollContentOffset();
+  const inputRange = [-3, -2, -1, 0, 1, 2, 3].map((distance) => (index + distance) * ITEM_HEIGHT);
+  const interpolate = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+    scrollOffset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
+  const style = {
+    opacity: interpolate([0, 0.25, 0.5, 1, 0.5, 0.25, 0]),
+    transform: [
+      { translateY: interpolate([-18, -8, 0, 0, 0, 8, 18]) },
+      { scale: interpolate([0.4, 0.48, 0.6, 1, 0.6, 0.48, 0.4]) },
+    ],
+  };
   return (
-    <Animated.View style={[styles.item, { transform: [{ scale }] }]}>
-      <AppText allowFontScaling={false} variant="numberLarge">
-        {item.value}
-      </AppText>
-    </Animated.View>
+    <Touchable
+      onPress={() => listRef.current?.scrollToIndex({ index, animated: true })}
+      tabIndex={-1}
+    >
+      <Animated.View style={[styles.item, style]}>
+        <AppText allowFontScaling={false} variant="numberLarge">
+          {item.value}
+        </AppText>
+      </Animated.View>
+    </Touchable>
   );
 }
 
-const renderItem = (props: RenderItemProps<{ value: number }>): ReactElement => (
-  <WheelItem {...props} />
-);
+function renderWheelItem({ key, ...itemProps }: WheelItemProps): ReactElement {
+  return <WheelItem key={key} {...itemProps} />;
+}
 
 interface DurationWheelProps {
   durationMin: number;
@@ -74,11 +86,10 @@ export function DurationWheel({ durationMin, onChange }: DurationWheelProps): Re
         </View>
         <VirtualizedWheel
           data={ITEMS}
-          enableScrollByTapOnItem
           itemHeight={ITEM_HEIGHT}
           onValueChanged={({ item }) => onChange(item.value)}
           onValueChanging={device.vibrateForSelection}
-          renderItem={renderItem}
+          renderItemContainer={renderWheelItem}
           renderOverlay={null}
           value={durationMin}
           visibleItemCount={height / fontScale < 720 ? 3 : 5}
@@ -90,10 +101,10 @@ export function DurationWheel({ durationMin, onChange }: DurationWheelProps): Re
 }
 
 const styles = StyleSheet.create({
-  wheel: { justifyContent: 'center' },
+  wheel: { justifyContent: 'center', paddingVertical: 4 },
   selection: {
     borderRadius: RADIUS.card,
-    height: ITEM_HEIGHT + 4,
+    height: ITEM_HEIGHT + 12,
     justifyContent: 'center',
     left: 0,
     position: 'absolute',

@@ -103,6 +103,6 @@ export function TimerSetupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: 8, paddingHorizontal: SPACING.screen, paddingTop: 6 },
+  picker: { gap: 8, paddingHorizontal: SPACING.screen, paddingTop: 12 },
   options: { marginTop: 8 },
 });

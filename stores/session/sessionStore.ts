@@ -37,3 +37,7 @@ export function getRunningSession(state: SessionState): ActiveSession | null {
 export function isSessionPaused(state: SessionState): boolean {
   return state.status === 'paused' || state.status === 'resuming';
 }
+
+export function hasSessionStarted(state: SessionState, previousState: SessionState): boolean {
+  return state.status === 'playing' && previousState.status === 'starting';
+}
