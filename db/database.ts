@@ -33,6 +33,8 @@ export async function openDatabase(openSqlConnection: OpenSqlConnection): Promis
   try {
     // secure_delete overwrites deleted rows, so that no erased reflection stays in the file.
     await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    // An upper limit in KiB. With the default 2 MB, a large import or export rereads its indexes.
+    await connection.execAsync('PRAGMA cache_size = -32768');
     await runTransaction(connection, runMigrations);
   } catch (error) {
     await connection.closeAsync();
