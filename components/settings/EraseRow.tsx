@@ -13,7 +13,7 @@ export function EraseRow(): ReactElement {
   async function confirmErase(): Promise<void> {
     const isConfirmed = await showDialog(app, {
       title: 'Erase all data?',
-      message: `Your sessions, reflections, patterns, favorites and settings will be gone for good. Mindful minutes already in ${app.services.health.storeName} stay there, and a Pro purchase is kept.`,
+      message: `Your sessions, reflections, patterns, favorites and settings will be gone for good. Mindful minutes already in ${app.services.health.storeName} stay there, and Pro is kept.`,
       confirmLabel: 'Erase everything',
       cancelLabel: 'Keep my data',
       isDestructive: true,

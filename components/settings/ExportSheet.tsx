@@ -30,14 +30,14 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
           icon={ArchiveIcon}
           isBusy={isExporting && chosenFormat === 'backup'}
           onPress={() => runExport('backup')}
-          subtitle="Everything, for a new phone or for safekeeping"
+          subtitle="Everything, to keep or for a new phone"
           title="Full backup"
         />
         <LinkRow
           icon={TableIcon}
           isBusy={isExporting && chosenFormat === 'csv'}
           onPress={() => runExport('csv')}
-          subtitle="Sessions, moods and reflections, for a spreadsheet"
+          subtitle="Sessions and journal, for a spreadsheet"
           title="Sessions as CSV"
         />
       </Card>

@@ -10,7 +10,7 @@ import { PermissionNotice } from './PermissionNotice';
 function describeHealthSync(healthOn: boolean, permission: HealthPermission): string {
   if (permission === 'unavailable') return 'Unavailable on this device';
   if (healthOn) return 'Mindful minutes are being saved';
-  return 'Saves mindful minutes, earlier sessions too';
+  return 'Saves new and earlier sessions';
 }
 
 export function HealthRow(): ReactElement {

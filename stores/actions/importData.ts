@@ -129,7 +129,7 @@ export async function importData(
   const changes = await app.database.write(async (connection) => {
     // Compared again, because a watch session can arrive while the preview is open.
     const current = await findChanges(app, connection, file, scaleProgress(onProgress, 0, 0.2));
-    await writeChanges(connection, current, scaleProgress(onProgress, 0.2, 1));
+    await writeChanges(connection, current, scaleProgress(onProgress, 0.2, 0.95));
     return current;
   });
   if (changes.extras?.soundSelection)
