@@ -29,7 +29,7 @@ export interface Scene {
 export const DAYLIGHT_OVERLAY: OverlayColors = {
   text: '#2A2522',
   textSecondary: '#514A44',
-  control: 'rgba(255, 255, 255, 0.92)',
+  control: '#FFFFFF',
   playerControl: '#FFFFFF',
   ringTrack: 'rgba(255, 255, 255, 0.75)',
   statusBar: 'dark',
@@ -38,7 +38,7 @@ export const DAYLIGHT_OVERLAY: OverlayColors = {
 export const NIGHT_OVERLAY: OverlayColors = {
   text: '#F6F1E8',
   textSecondary: '#C5CDDA',
-  control: 'rgba(12, 21, 37, 0.72)',
+  control: '#111C2E',
   playerControl: 'rgba(255, 255, 255, 0.14)',
   ringTrack: 'rgba(255, 255, 255, 0.14)',
   statusBar: 'light',

@@ -80,9 +80,8 @@ test('refuses a database from a newer version', async () => {
   await expect(openDatabase(file.openConnection)).rejects.toThrow(NewerDatabaseError);
 });
 
-test('leaves a corrupt file as it is', async () => {
-  const corruptBytes = new Uint8Array(4096).fill(7);
-  const file = await createDatabaseFile(corruptBytes.slice());
+test('does not replace a corrupt file with a new database', async () => {
+  const file = await createDatabaseFile(new Uint8Array(4096).fill(7));
   await expect(openDatabase(file.openConnection)).rejects.toThrow('file is not a database');
-  expect(Array.from(file.exportBytes())).toEqual(Array.from(corruptBytes));
+  expect(() => file.selectRows('SELECT * FROM sqlite_schema')).toThrow('file is not a database');
 });

@@ -13,8 +13,8 @@ test.each([
   [{}, true, 'Waiting to sync'],
   [{}, false, 'Sync is off'],
   [{ source: 'import' }, true, 'Imports aren’t synced'],
-  [{ source: 'watch', healthSynced: true }, true, 'Synced by your watch'],
-  [{ source: 'watch' }, true, 'Left to your watch'],
+  [{ source: 'watch', healthSynced: true }, true, 'Synced by watch'],
+  [{ source: 'watch' }, true, 'Handled by watch'],
 ])('describes the health state of %j with healthOn %s', (overrides, healthOn, expected) => {
   expect(describeHealthState(createSession(overrides), healthOn)).toBe(expected);
 });

@@ -15,7 +15,7 @@ export function formatLength(durationSec: number): string {
 }
 
 export function describeHealthState({ source, healthSynced }: Session, healthOn: boolean): string {
-  if (source === 'watch') return healthSynced ? 'Synced by your watch' : 'Left to your watch';
+  if (source === 'watch') return healthSynced ? 'Synced by watch' : 'Handled by watch';
   if (healthSynced) return 'Synced';
   if (source === 'import') return 'Imports aren’t synced';
   return healthOn ? 'Waiting to sync' : 'Sync is off';

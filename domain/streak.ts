@@ -61,7 +61,7 @@ export function findNewMilestone(
 }
 
 const MILESTONE_MESSAGES: Record<number, string> = {
-  3: 'Three days in a row. A habit is taking shape.',
+  3: 'A habit is taking shape.',
   7: 'A whole week of showing up.',
   14: 'Two weeks of making room for stillness.',
   21: 'Three weeks. This is part of your day now.',

@@ -39,9 +39,9 @@ export function GuidedBanner(): ReactElement {
           style={styles.coverFade}
         />
       </View>
-      <View style={{ paddingRight: coverSize - 24 }}>
+      <View style={{ paddingRight: coverSize - 34 }}>
         <AppText style={{ color: colors.accentText }} variant="captionStrong">
-          {label}
+          {label} · {length}
         </AppText>
         <AppText
           maxFontSizeMultiplier={1.2}
@@ -51,7 +51,7 @@ export function GuidedBanner(): ReactElement {
           {meditation.title}
         </AppText>
         <AppText maxFontSizeMultiplier={1.5} style={{ color: colors.text }} variant="small">
-          {meditation.subtitle} · {length.replace(' ', '\u00A0')}
+          {meditation.subtitle}
         </AppText>
       </View>
       <View style={styles.listenPill}>

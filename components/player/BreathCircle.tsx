@@ -64,7 +64,7 @@ function BreathingMascot({ plan, ...layer }: LayerProps & { plan: BreathPlan }):
     ({ positionSec }) => getBreathStateAtPosition(plan, positionSec)?.phase,
   );
   return (
-    <Animated.View style={[styles.mascot, useBreathScale(layer)]}>
+    <Animated.View style={[styles.mascot, useBreathScale(layer)]} testID="player.mascot">
       <Mascot pose={POSE_BY_PHASE[phase ?? 'inhale']} size={layer.ringSize * layer.fullSize} />
     </Animated.View>
   );

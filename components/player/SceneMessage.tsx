@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     borderRadius: RADIUS.card,
     bottom: 10,
+    boxShadow: '0 2px 10px rgba(42, 37, 34, 0.14)',
     paddingHorizontal: 16,
     paddingVertical: 10,
     position: 'absolute',

@@ -15,7 +15,7 @@ import { SceneMessage } from './SceneMessage';
 const MAX_RING_SIZE = 236;
 const MIN_RING_SIZE = 104;
 /** The height that the spring, the message and the controls leave no room for a ring in. */
-const RESERVED_HEIGHT = { timer: 415, guided: 490 };
+const RESERVED_HEIGHT = { timer: 415, guided: 520 };
 
 /** The player of a timer or a guided meditation, set in the hot spring. */
 export function ScenePlayer({
@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   player: { flex: 1 },
   scene: { flex: 1 },
   sky: { flex: 1, paddingHorizontal: SPACING.screen },
-  clock: { alignItems: 'center', flex: 1, gap: 8, justifyContent: 'center', paddingTop: 8 },
+  clock: { alignItems: 'center', flex: 1, gap: 12, justifyContent: 'center', paddingTop: 8 },
 });

@@ -53,7 +53,7 @@ export function SpringScene({
       <View aria-hidden style={styles.layers}>
         <LinearGradient
           colors={scene.skyColors}
-          locations={[0, 0.8]}
+          locations={[0.15, 0.8]}
           style={StyleSheet.absoluteFill}
         />
         <View style={[styles.ground, { backgroundColor: scene.groundColor }]} />

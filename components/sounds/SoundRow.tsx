@@ -60,7 +60,7 @@ export function SoundRow({ soundId, isSelected, isLocked }: SoundRowProps): Reac
               step={1}
               style={styles.slider}
               tapToSeek
-              thumbTintColor={isSelected ? colors.accent : colors.iconMuted}
+              thumbTintColor={isSelected ? colors.accent : colors.track}
               value={stepIndex}
             />
           </View>

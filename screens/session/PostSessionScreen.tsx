@@ -30,7 +30,7 @@ function TooShortResult(): ReactElement {
       <EmptyState
         mascotPose="seated"
         message="A session needs at least one minute to go into your History. The spring is here whenever you’re ready."
-        title="That one was too short to count"
+        title="Too short to count"
       />
     </Screen>
   );

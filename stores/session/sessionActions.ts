@@ -91,10 +91,8 @@ export function applySessionSounds(app: AppContext): void {
 async function startPlayback(app: AppContext, { plan }: ActiveSession): Promise<boolean> {
   let playback: SessionPlayback | undefined;
   try {
-    const [track] = await Promise.all([
-      prepareTrack(app.services, plan),
-      app.services.audio.activate(),
-    ]);
+    await app.services.audio.activate();
+    const track = await prepareTrack(app.services, plan);
     playback = new SessionPlayback(app.services, plan, track, {
       onPosition: (positionSec) => handlePosition(app, plan, positionSec),
       onUnrequestedStop: (reason) => pauseSession(app, reason),

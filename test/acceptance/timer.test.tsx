@@ -26,7 +26,7 @@ test('check 3: a 10-minute timer that is ended at 40 s is not recorded', async (
   await startTimer(10);
   await phone.play(40);
   await endSession();
-  expect(screen.getByText('That one was too short to count')).toBeVisible();
+  expect(screen.getByText('Too short to count')).toBeVisible();
 
   await phone.relaunch();
   expect(phone.getSessionRows()).toEqual([]);
