@@ -28,9 +28,10 @@ const styles = StyleSheet.create({
   heading: {
     alignItems: 'baseline',
     flexDirection: 'row',
-    gap: 12,
+    columnGap: 12,
+    flexWrap: 'wrap',
     paddingBottom: 4,
     paddingTop: 16,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { containsDate, type Period, type PeriodUnit } from '../../domain/historyPeriod';
 import { useCalendarStore, usePracticeStore } from '../../hooks/useStores';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-
-const MASCOT_SIZE = 124;
 
 const CURRENT_PERIOD_NAMES: Record<PeriodUnit, string> = {
   day: 'today',
@@ -22,14 +21,16 @@ export function EmptyPeriod({ period, onSelectCurrentPeriod }: EmptyPeriodProps)
   const navigation = useNavigation();
   const today = useCalendarStore((calendar) => calendar.today);
   const hasPracticed = usePracticeStore(({ streak }) => streak.lastPracticeDate !== null);
+  // On a short screen a larger mascot would push the title out of view.
+  const mascotSize = useWindowDimensions().height < 700 ? 72 : 124;
   const currentPeriodName = CURRENT_PERIOD_NAMES[period.unit];
 
   if (!containsDate(period, today)) {
     return (
       <EmptyState
         mascotPose="seated"
-        mascotSize={MASCOT_SIZE}
-        message={`There are no sessions in this ${period.unit}.`}
+        mascotSize={mascotSize}
+        message="No sessions were recorded."
         title={`A quiet ${period.unit}`}
       >
         <Button
@@ -43,8 +44,8 @@ export function EmptyPeriod({ period, onSelectCurrentPeriod }: EmptyPeriodProps)
   return (
     <EmptyState
       mascotPose="journal"
-      mascotSize={MASCOT_SIZE}
-      message="Every session of a minute or more shows up here."
+      mascotSize={mascotSize}
+      message="Even one minute counts."
       title={hasPracticed ? `No sessions yet ${currentPeriodName}` : 'Your practice starts here'}
     >
       <Button

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
 import { findDailySummary, type DailySummary, type History } from '../../domain/history';
 import { describeDay, formatWeekdayInitial } from '../../domain/historyLabels';
-import { containsDate, listCalendarWeeks, listPeriodDates } from '../../domain/historyPeriod';
+import {
+  containsDate,
+  DAYS_PER_WEEK,
+  listCalendarWeeks,
+  listPeriodDates,
+} from '../../domain/historyPeriod';
 import { parseLocalDate, type LocalDate } from '../../domain/localDate';
 import { useLatestDate } from '../../hooks/useHistoryPeriod';
 import { useCalendarStore } from '../../hooks/useStores';
@@ -12,7 +17,7 @@ import { Touchable } from '../common/Touchable';
 import { MoodFace } from '../journal/MoodFace';
 import { ChartLabel } from './ChartLabel';
 
-const MARK_SIZE = 28;
+const MARK_SIZE = 30;
 
 /** The day's mood, an amber dot for practice without a mood, or a faint dot for no practice. */
 function DayMark({ summary }: { summary: DailySummary | undefined }): ReactElement {
@@ -47,6 +52,8 @@ function CalendarDay({
       onPress={onPress}
       style={[
         styles.day,
+        { borderColor: colors.background },
+        !isDisabled && { backgroundColor: colors.surface },
         isToday && { backgroundColor: colors.accentSurface, borderColor: colors.accent },
       ]}
     >
@@ -56,7 +63,11 @@ function CalendarDay({
       >
         {parseLocalDate(date).date()}
       </ChartLabel>
-      <View style={styles.mark}>{!isDisabled && <DayMark summary={summary} />}</View>
+      {!isDisabled && (
+        <View style={styles.mark}>
+          <DayMark summary={summary} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -103,17 +114,16 @@ export function MonthCalendar({ history, onSelectDate }: MonthCalendarProps): Re
 
 const styles = StyleSheet.create({
   // Seven touch targets are wider than a 320-point screen's content, so they reach into its margins.
-  calendar: { marginHorizontal: 6 - SPACING.screen },
+  calendar: { alignSelf: 'center', minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE, width: '100%' },
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: 6, paddingTop: 4 },
   cell: { flex: 1 },
   day: {
     alignItems: 'center',
-    borderColor: 'transparent',
     borderRadius: RADIUS.button,
     borderWidth: 2,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 1,
+    paddingVertical: 3,
   },
   mark: { height: MARK_SIZE, justifyContent: 'center' },
   dot: { borderRadius: RADIUS.pill },

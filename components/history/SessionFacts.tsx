@@ -2,8 +2,8 @@ import type { Icon } from 'phosphor-react-native';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
-import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout';
@@ -51,7 +51,7 @@ export function SessionFacts({ session }: { session: Session }): ReactElement {
         label="Planned"
         value={`${formatLength(session.plannedSec)} · ${outcome}`}
       />
-      <FactRow icon={WaveformIcon} label="Sounds" value={formatSoundNames(session.soundIds)} />
+      <FactRow icon={SpeakerHighIcon} label="Sounds" value={formatSoundNames(session.soundIds)} />
       <FactRow icon={DeviceMobileIcon} label="Source" value={SOURCE_NAMES[session.source]} />
       <FactRow
         icon={HeartbeatIcon}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Icon } from 'phosphor-react-native';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { WatchIcon } from 'phosphor-react-native/src/icons/Watch';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistorySession } from '../../domain/history';
 import { describePractice } from '../../domain/historyLabels';
@@ -21,7 +21,7 @@ const SOURCE_MARKS: Partial<Record<SessionSource, { icon: Icon; label: string }>
   import: { icon: DownloadSimpleIcon, label: SOURCE_NAMES.import },
 };
 
-export function SessionRow({ session }: { session: HistorySession }): ReactElement {
+export const SessionRow = memo(function SessionRow({ session }: { session: HistorySession }): ReactElement {
   const navigation = useNavigation();
   const colors = useColors();
   const uses24HourClock = useCalendarStore((calendar) => calendar.uses24HourClock);
@@ -59,7 +59,7 @@ export function SessionRow({ session }: { session: HistorySession }): ReactEleme
       {session.mood !== null && <MoodFace mood={session.mood} size={36} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 12, paddingVertical: 6 },

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,7 @@ const UNIT_OPTIONS: { value: PeriodUnit; label: string }[] = [
 
 export function HistoryTab(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
   const selection = useHistoryPeriod();
@@ -96,7 +98,8 @@ export function HistoryTab(): ReactElement {
         keyExtractor={(item) => item.key}
         // Otherwise the list scrolls to follow a row that both the old and the new period contain.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadMoreSessions}
+        // A hidden list can measure as empty, and would then page through the whole period.
+        onEndReached={isFocused ? loadMoreSessions : undefined}
         renderItem={renderItem}
         testID="history.list"
       />
