@@ -21,7 +21,11 @@ const SOURCE_MARKS: Partial<Record<SessionSource, { icon: Icon; label: string }>
   import: { icon: DownloadSimpleIcon, label: SOURCE_NAMES.import },
 };
 
-export const SessionRow = memo(function SessionRow({ session }: { session: HistorySession }): ReactElement {
+export const SessionRow = memo(function SessionRow({
+  session,
+}: {
+  session: HistorySession;
+}): ReactElement {
   const navigation = useNavigation();
   const colors = useColors();
   const uses24HourClock = useCalendarStore((calendar) => calendar.uses24HourClock);
