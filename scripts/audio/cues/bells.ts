@@ -1,7 +1,8 @@
+import { BELL_IDS, type BellId } from '../../../domain/sessionPlan';
 import { renderStrike, type Instrument } from '../dsp/modal';
 import { Random } from '../dsp/random';
 import { applyFades } from '../dsp/signal';
-import { BELL_DURATION_SEC, BELL_IDS, INTERVAL_BELL_DURATION_SEC, type BellId } from '../formats';
+import { BELL_DURATION_SEC, INTERVAL_BELL_DURATION_SEC } from '../formats';
 import { CHIME_BAR, LARGE_BOWL, SMALL_BOWL, TEMPLE_BELL } from '../instruments';
 import type { Cue } from './cue';
 

@@ -1,5 +1,5 @@
 import { TWO_PI } from './math';
-import { SAMPLE_RATE, type Curve, type Signal } from './signal';
+import { convertToSampleCount, SAMPLE_RATE, type Curve, type Signal } from './signal';
 
 export interface Filter {
   type: 'lowpass' | 'bandpass' | 'highpass';
@@ -10,23 +10,26 @@ export interface Filter {
 
 /** Number of samples between evaluations of a time-varying frequency. */
 const CONTROL_INTERVAL = 32;
+const LOOP_WARM_UP_SEC = 1;
 
 /**
  * Returns a function that filters consecutive blocks, keeping its state between them.
  * The trapezoidal state-variable topology stays stable while frequencyHz is modulated.
  */
-export function createFilterProcessor(filter: Filter): (block: Signal) => Signal {
+function createFilterProcessor(filter: Filter): (block: Signal, startSec: number) => Signal {
   const { type, frequencyHz, q = Math.SQRT1_2 } = filter;
   const damping = 1 / q;
   const state = { band: 0, low: 0 };
 
-  return (block) => {
+  return (block, startSec) => {
     const output = new Float32Array(block.length);
     let coefficient = 0;
     for (let index = 0; index < block.length; index += 1) {
       if (index % CONTROL_INTERVAL === 0) {
         const currentHz =
-          typeof frequencyHz === 'number' ? frequencyHz : frequencyHz(index / SAMPLE_RATE);
+          typeof frequencyHz === 'number'
+            ? frequencyHz
+            : frequencyHz(startSec + index / SAMPLE_RATE);
         coefficient = Math.tan((TWO_PI * currentHz) / (2 * SAMPLE_RATE));
       }
       const input = block[index] ?? 0;
@@ -48,5 +51,12 @@ export function createFilterProcessor(filter: Filter): (block: Signal) => Signal
 
 /** Applies filters in series to a one-shot signal. */
 export function filterSignal(signal: Signal, ...filters: Filter[]): Signal {
-  return filters.reduce((input, filter) => createFilterProcessor(filter)(input), signal);
+  return filters.reduce((input, filter) => createFilterProcessor(filter)(input, 0), signal);
+}
+
+/** Filters a loop, starting from the state that its end leaves, so the join stays continuous. */
+export function filterLoop(loop: Signal, filter: Filter): Signal {
+  const processBlock = createFilterProcessor(filter);
+  processBlock(loop.subarray(-convertToSampleCount(LOOP_WARM_UP_SEC)), -LOOP_WARM_UP_SEC);
+  return processBlock(loop, 0);
 }

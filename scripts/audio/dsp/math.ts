@@ -1,5 +1,7 @@
 export const TWO_PI = 2 * Math.PI;
 
+export type Range = readonly [min: number, max: number];
+
 export function convertDbToGain(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
@@ -27,4 +29,16 @@ export function getDecay(timeSec: number, t60Sec: number): number {
 /** Returns value modulo length, in the range [0, length) for negative values too. */
 export function wrapValue(value: number, length: number): number {
   return ((value % length) + length) % length;
+}
+
+export function getSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Interpolates linearly between equally spaced points. position is a fractional index. */
+export function interpolatePoints(points: readonly number[], position: number): number {
+  const clamped = Math.min(Math.max(position, 0), points.length - 1);
+  const index = Math.floor(clamped);
+  const start = points[index] ?? 0;
+  return interpolateLinear(start, points[index + 1] ?? start, clamped - index);
 }

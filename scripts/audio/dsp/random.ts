@@ -33,6 +33,12 @@ export class Random {
     return mean + standardDeviation * radius * Math.cos(this.drawPhase());
   }
 
+  drawItem<Item>(items: readonly Item[]): Item {
+    const item = items[this.drawInteger(0, items.length - 1)];
+    if (item === undefined) throw new RangeError('items must not be empty');
+    return item;
+  }
+
   drawPhase(): number {
     return this.drawUniform(0, TWO_PI);
   }
