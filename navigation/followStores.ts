@@ -17,6 +17,7 @@ function openSessionScreen(
 ): void {
   closeDialog(app, false);
   const state = navigator.getRootState();
+  if (!state) return;
   const routes = [
     ...state.routes.filter(({ name }) => !TRANSIENT_SCREENS.includes(name)),
     { ...route, key: `${route.name}-${app.sessionStore.getState().activeSession?.id}` },
