@@ -1,17 +1,13 @@
 import { convertDbToGain } from '../dsp/math';
 import { scaleSignal, type Signal } from '../dsp/signal';
-import { pipeToFfmpeg } from '../io/ffmpeg';
+import { measureSignalLoudness } from '../io/loudness';
 
 export const NARRATION_LOUDNESS_LUFS = -19;
 
-/** Holds peaks at -2.5 dBFS, which leaves room for resampling and AAC overshoot. */
-export const LIMITER_FILTER = 'alimiter=limit=0.75:level=false:latency=true';
-
-function measureLufs(signal: Signal): number {
-  const { stderr } = pipeToFfmpeg([signal], ['-af', 'ebur128=framelog=verbose', '-f', 'null', '-']);
-  return Number(/I:\s+(\S+) LUFS/.exec(stderr)?.[1]);
-}
+/** Holds peaks at -4 dBFS, because AAC encoding can raise a peak by more than 2 dB. */
+export const LIMITER_FILTER = 'alimiter=limit=0.63:level=false:latency=true';
 
 export function normalizeLoudness(signal: Signal): Signal {
-  return scaleSignal(signal, convertDbToGain(NARRATION_LOUDNESS_LUFS - measureLufs(signal)));
+  const gainDb = NARRATION_LOUDNESS_LUFS - measureSignalLoudness([signal]);
+  return scaleSignal(signal, convertDbToGain(gainDb));
 }
