@@ -12,7 +12,7 @@ import { Mascot } from '../common/Mascot';
 import { Touchable } from '../common/Touchable';
 
 const FREE_PLAN = { title: 'Free plan', subtitle: 'See what Pro adds' };
-const PRO_PLAN = { title: 'Stillspring Pro', subtitle: 'Everything is unlocked' };
+const PRO_PLAN = { title: 'Pro plan', subtitle: 'All features unlocked' };
 
 /** Shows the user's plan. For a free user it opens the Paywall. */
 export function PlanCard(): ReactElement {

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/common/Button';
-import { FieldError } from '../../components/common/FieldError';
+import { InlineNotice } from '../../components/common/InlineNotice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ImportIntro } from '../../components/settings/ImportIntro';
@@ -29,7 +29,12 @@ function ImportContent({ state }: { state: ImportState }): ReactElement {
     case 'rejected':
       return <ImportRejection message={state.message} />;
     case 'preview':
-      return <ImportPreviewView {...state.preview} />;
+      return (
+        <>
+          {state.hasWriteFailed && <InlineNotice message={WRITE_FAILURE_MESSAGE} />}
+          <ImportPreviewView {...state.preview} />
+        </>
+      );
     case 'writing':
       return <ImportProgress fraction={state.fraction} title="Adding to your history" />;
     case 'result':
@@ -62,7 +67,6 @@ export function ImportScreen(): ReactElement {
       const { sessionCount } = state.preview.summary;
       return (
         <>
-          <FieldError message={state.hasWriteFailed ? WRITE_FAILURE_MESSAGE : undefined} />
           <Button
             label={`Import ${sessionCount > 0 ? formatCount(sessionCount, 'session') : 'what’s new'}`}
             onPress={() => confirmImport(state.preview)}

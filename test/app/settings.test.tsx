@@ -46,7 +46,7 @@ describe('plan', () => {
     const phone = await openSettings();
     phone.billing.isPro = true;
     await press('Restore purchases');
-    expect(screen.getByText('Stillspring Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Pro plan')).toBeOnTheScreen();
   });
 
   test.each([
@@ -221,7 +221,7 @@ describe('Erase all data', () => {
     await eraseAllData();
     await phone.relaunch();
     await press('Settings');
-    expect(screen.getByText('Stillspring Pro')).toBeOnTheScreen();
+    expect(screen.getByText('Pro plan')).toBeOnTheScreen();
   });
 
   test('keeps the health samples', async () => {

@@ -268,6 +268,14 @@ describe('failures', () => {
     expect(phone.documents.shared).toMatchObject([{ name: 'stillspring-backup-2027-01-11.json' }]);
   });
 
+  test('an export over the import limit is shared only after a warning', async () => {
+    const phone = await openSettingsWithHistory();
+    jest.spyOn(TextEncoder.prototype, 'encode').mockReturnValue(new Uint8Array(MAX_FILE_BYTES + 1));
+    expect(await exportDocument(phone)).toBeUndefined();
+    await press('Export anyway');
+    expect(phone.documents.shared).toHaveLength(1);
+  });
+
   test('a CSV of no sessions is explained and not shared', async () => {
     expect(await exportDocument(await openSettings(), CSV_LABEL)).toBeUndefined();
     expect(screen.getByText('There are no sessions to export yet.')).toBeOnTheScreen();
