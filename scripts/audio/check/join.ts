@@ -1,4 +1,4 @@
-import { convertGainToDb } from '../dsp/math';
+import { convertGainToDb, getPercentile } from '../dsp/math';
 import { convertToSampleCount, getPeak, getWindowedRms, type Signal } from '../dsp/signal';
 
 const NEIGHBORHOOD_SEC = 0.25;
@@ -30,8 +30,7 @@ function measureClickDb(loop: Signal): number {
 
 /** Returns how far the quieter side of the join falls below the quietest passages of the loop. */
 function measureDipDb(loop: Signal, windowSec: number): number {
-  const levels = getWindowedRms(loop, windowSec).sort((left, right) => left - right);
-  const quietRms = levels[Math.floor(levels.length * QUIET_PERCENTILE)] ?? 0;
+  const quietRms = getPercentile(getWindowedRms(loop, windowSec), QUIET_PERCENTILE);
   const joinRms = Math.min(...getWindowedRms(getJoinExcerpt(loop, windowSec), windowSec));
   return convertGainToDb(quietRms) - convertGainToDb(joinRms);
 }

@@ -35,6 +35,12 @@ export function getSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+/** Returns the value that the given fraction of values lies below. */
+export function getPercentile(values: readonly number[], fraction: number): number {
+  const sorted = [...values].sort((left, right) => left - right);
+  return sorted[Math.floor(sorted.length * fraction)] ?? 0;
+}
+
 /** Interpolates linearly between equally spaced points. position is a fractional index. */
 export function interpolatePoints(points: readonly number[], position: number): number {
   const clamped = Math.min(Math.max(position, 0), points.length - 1);

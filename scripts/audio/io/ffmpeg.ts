@@ -37,9 +37,16 @@ export function pipeToFfmpeg(channels: readonly Signal[], outputArgs: string[]):
   return runFfmpeg(args, new Uint8Array(interleaved.buffer));
 }
 
-/** Decodes a file to channelCount signals at SAMPLE_RATE. */
-export function decodeFile(filePath: string, channelCount: number): Signal[] {
-  const { stdout } = runFfmpeg(['-i', filePath, ...getRawFormatArgs(channelCount), '-']);
+/** Decodes a file to channelCount signals at SAMPLE_RATE, through an optional ffmpeg filter. */
+export function decodeFile(filePath: string, channelCount: number, filter = 'anull'): Signal[] {
+  const { stdout } = runFfmpeg([
+    '-i',
+    filePath,
+    '-af',
+    filter,
+    ...getRawFormatArgs(channelCount),
+    '-',
+  ]);
   // The copy aligns the bytes, which a view into a pooled Buffer does not guarantee.
   const interleaved = new Float32Array(new Uint8Array(stdout).buffer);
   return Array.from({ length: channelCount }, (_, channelIndex) =>
