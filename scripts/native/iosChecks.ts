@@ -84,23 +84,25 @@ export function registerIosChecks(projectDirectory: string): void {
     assert.deepEqual(infoPlist.WKBackgroundModes, ['mindfulness']);
   });
 
-  for (const sourcePath of [
-    'constants/builtInPatterns.json',
-    ...listFiles('modules/watch-link/ios/Shared', '.swift'),
-  ]) {
-    test(`the watch target holds a copy of ${sourcePath}`, () => {
-      const copy = readText(projectDirectory, 'targets/watch/Generated', path.basename(sourcePath));
-      assert.equal(copy, readText(sourcePath));
-    });
+  for (const [target, sourcePaths] of [
+    ['watch', ['constants/builtInPatterns.json']],
+    ['watch', listFiles('modules/watch-link/ios/Shared', '.swift')],
+    ['widget', listFiles('modules/today-widget/ios/Shared', '.swift')],
+  ] as const) {
+    for (const sourcePath of sourcePaths) {
+      test(`the ${target} target holds a copy of ${sourcePath}`, () => {
+        const outputDirectory = path.join(projectDirectory, 'targets', target, 'Generated');
+        assert.equal(readText(outputDirectory, path.basename(sourcePath)), readText(sourcePath));
+      });
+    }
   }
 
-  for (const sourcePath of ['services/phone/widgetBridge.ts', 'targets/widget/DailyTotal.swift']) {
-    test(`${sourcePath} uses the app group of both entitlements`, () => {
-      const groups = findCaptures(readText(sourcePath), /['"](group\.[\w.]+)['"]/g);
-      assert.deepEqual(readEntitlements('Stillspring')[APP_GROUPS_KEY], groups);
-      assert.deepEqual(readEntitlements('StillspringWidget')[APP_GROUPS_KEY], groups);
-    });
-  }
+  test("the widget's total is in the app group of both entitlements", () => {
+    const source = readText('modules/today-widget/ios/Shared/DailyTotal.swift');
+    const groups = findCaptures(source, /"(group\.[\w.]+)"/g);
+    assert.deepEqual(readEntitlements('Stillspring')[APP_GROUPS_KEY], groups);
+    assert.deepEqual(readEntitlements('StillspringWidget')[APP_GROUPS_KEY], groups);
+  });
 
   for (const targetDirectory of ['targets/watch', 'targets/widget']) {
     test(`every image that ${targetDirectory} shows is in its asset catalog`, () => {

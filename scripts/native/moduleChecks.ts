@@ -18,8 +18,8 @@ const PLATFORMS = [
   {
     name: 'apple',
     extension: '.swift',
-    localModules: ['backup-exclusion', 'billing', 'shortcut-link', 'watch-link'],
-    libraries: ['@bacons/apple-targets', 'expo-audio', 'expo-notifications', 'expo-sqlite'],
+    localModules: ['backup-exclusion', 'billing', 'shortcut-link', 'today-widget', 'watch-link'],
+    libraries: ['expo-audio', 'expo-notifications', 'expo-sqlite'],
   },
   {
     name: 'android',
