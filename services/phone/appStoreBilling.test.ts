@@ -6,7 +6,9 @@ jest.mock('../../modules/billing');
 
 function setUp() {
   const store = Object.assign(new NativeModule(), {
-    getProducts: jest.fn(),
+    getProducts: jest
+      .fn()
+      .mockResolvedValue([{ id: 'stillspring.pro.yearly', displayPrice: '$19' }]),
     purchaseProduct: jest.fn(),
     getEntitledProductIds: jest.fn().mockResolvedValue([]),
     syncPurchases: jest.fn(),
@@ -66,6 +68,19 @@ test.each([
   const { store, billing } = setUp();
   store.getEntitledProductIds.mockResolvedValue(productIds);
   expect(await billing.getStatus()).toEqual({ isPro });
+});
+
+test('rejects instead of reporting a lapse while the store is unreachable', async () => {
+  const { store, billing } = setUp();
+  store.getProducts.mockRejectedValue(new Error('networkError'));
+  await expect(billing.getStatus()).rejects.toThrow('networkError');
+});
+
+test('reports a cached entitlement while the store is unreachable', async () => {
+  const { store, billing } = setUp();
+  store.getProducts.mockRejectedValue(new Error('networkError'));
+  store.getEntitledProductIds.mockResolvedValue(['stillspring.pro.yearly']);
+  expect(await billing.getStatus()).toEqual({ isPro: true });
 });
 
 test('reads the status without the sign-in prompt of a sync', async () => {
