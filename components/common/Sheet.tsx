@@ -93,7 +93,7 @@ export function Sheet({
   return (
     <BottomSheetModal
       ref={modalRef}
-      accessibilityLabel={title}
+      accessibilityLabel={null}
       accessibilityRole="none"
       // Otherwise iOS reads the whole sheet as one element.
       accessible={false}

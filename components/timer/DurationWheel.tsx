@@ -12,7 +12,6 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { getAdjustableProps } from '../common/getAdjustableProps';
-import { Touchable } from '../common/Touchable';
 
 const VirtualizedWheel = withVirtualized(WheelPicker);
 const ITEMS = Array.from({ length: MAX_DURATION_MIN }, (_, index) => ({ value: index + 1 }));
@@ -34,16 +33,10 @@ function WheelItem({ item, index, listRef }: Omit<WheelItemProps, 'key'>): React
     ],
   };
   return (
-    <Touchable
-      onPress={() => listRef.current?.scrollToIndex({ index, animated: true })}
-      tabIndex={-1}
-    >
-      <Animated.View style={[styles.item, style]}>
-        <AppText allowFontScaling={false} variant="numberLarge">
-          {item.value}
-        </AppText>
+    // Not a button, because the wheel as a whole is the one control that takes focus.
+    <Animated.View onResponderRelease={() => listRef.current?.scrollToIndex({ index, animated: true })} onStartShouldSetResponder={() => true} style={[styles.item, style]}>
+        <AppText allowFontScaling={false} variant="numberLarge">{item.value}</AppText>
       </Animated.View>
-    </Touchable>
   );
 }
 
