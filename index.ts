@@ -18,17 +18,18 @@ import { createWatchLink } from './services/phone/watchLink';
 import { createWidgetBridge } from './services/phone/widgetBridge';
 import type { Services } from './services/services';
 
+const clock = createClock();
 const services: Services = {
   audio: createAudio(),
   audioFocus: createAudioFocus(),
   billing: createBilling(),
-  clock: createClock(),
+  clock,
   device: createDevice(),
   documents: createDocuments(),
   health: createHealth(),
   keyValueStorage: AsyncStorage,
   links: createLinks(),
-  notifier: createNotifier(),
+  notifier: createNotifier(clock),
   openSqlConnection,
   trackStorage: createTrackStorage(),
   watchLink: createWatchLink(),

@@ -1,5 +1,3 @@
-import { VOICE_LICENSE_NOTICE } from './voiceNotice';
-
 export interface LegalText {
   title: string;
   paragraphs: { topic: string; text: string }[];
@@ -58,6 +56,6 @@ export const CREDITS: LegalText = {
     },
     { topic: 'Icons', text: 'Phosphor Icons, under the MIT License.' },
     { topic: 'Sounds', text: 'The bells and soundscapes are synthesized for Stillspring.' },
-    { topic: 'Voice', text: VOICE_LICENSE_NOTICE },
+    { topic: 'Voice', text: 'The guided meditations and spoken cues use a synthetic voice.' },
   ],
 };

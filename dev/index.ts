@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
+import { hideFocusOutlines } from './browser/hideFocusOutlines';
 import { isWideWindow, showPhoneFrame } from './browser/phoneFrame';
 import { createDevServices, type DevServices } from './createDevServices';
 import { DevApp } from './DevApp';
@@ -16,6 +17,7 @@ const isBrowser = Platform.OS === 'web';
 if (isBrowser && isWideWindow()) {
   showPhoneFrame();
 } else {
+  if (isBrowser) hideFocusOutlines();
   const options = parseDevOptions(
     isBrowser ? window.location.search : (process.env.EXPO_PUBLIC_DEV_OPTIONS ?? ''),
   );

@@ -58,7 +58,7 @@ export function getCycleSec(timing: BreathTiming): number {
   return timing.inhaleSec + timing.holdInSec + timing.exhaleSec + timing.holdOutSec;
 }
 
-/** Describes the phases that are longer than 0 s, as in `In 4 · Hold 7 · Out 8`. */
+/** Describes the phases that are longer than 0 s, as in `In 4 · Hold 7 · Out 8`. No phase breaks across lines. */
 export function formatTiming(timing: BreathTiming): string {
   const labels: Record<Phase, string> = {
     inhale: 'In',
@@ -67,6 +67,6 @@ export function formatTiming(timing: BreathTiming): string {
     holdOut: 'Hold',
   };
   return PHASES.filter((phase) => getPhaseSec(timing, phase) > 0)
-    .map((phase) => `${labels[phase]} ${getPhaseSec(timing, phase)}`)
+    .map((phase) => `${labels[phase]}\u00A0${getPhaseSec(timing, phase)}`)
     .join(' · ');
 }

@@ -1,11 +1,11 @@
 import { createSession } from '../test/createSession';
-import { describeDeletion, describeHealthState, formatLength } from './sessionLabels';
+import { describeDeletion, describeHealthState, formatMinutesAndSeconds } from './sessionLabels';
 
 test.each([
   [600, '10 min'],
   [76, '1 min 16 sec'],
 ])('formats %i seconds as "%s"', (durationSec, expected) => {
-  expect(formatLength(durationSec)).toBe(expected);
+  expect(formatMinutesAndSeconds(durationSec)).toBe(expected);
 });
 
 test.each([

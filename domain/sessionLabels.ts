@@ -8,7 +8,7 @@ export const SOURCE_NAMES: Record<SessionSource, string> = {
 };
 
 /** Formats a session's length as `10 min` or `1 min 16 sec`. */
-export function formatLength(durationSec: number): string {
+export function formatMinutesAndSeconds(durationSec: number): string {
   const minutesText = `${formatNumber(getWholeMinutes(durationSec))} min`;
   const remainderSec = durationSec % 60;
   return remainderSec === 0 ? minutesText : `${minutesText} ${remainderSec} sec`;

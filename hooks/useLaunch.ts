@@ -3,11 +3,8 @@ import { AppState } from 'react-native';
 import type { Services } from '../services/services';
 import { handleForeground, startBackgroundWork } from '../stores/actions/appLifecycle';
 import type { AppContext } from '../stores/appContext';
-import {
-  classifyLaunchError,
-  createAppContext,
-  type LaunchFailure,
-} from '../stores/createAppContext';
+import { classifyLaunchError, type LaunchFailure } from '../stores/createAppContext';
+import { launchApp } from '../stores/launchApp';
 
 type LaunchState =
   | { status: 'loading' }
@@ -20,7 +17,7 @@ export function useLaunch(services: Services): [state: LaunchState, retryLaunch:
 
   useEffect(() => {
     if (state.status !== 'loading') return;
-    createAppContext(services).then(
+    launchApp(services).then(
       (app) => setState({ status: 'ready', app }),
       (error: unknown) => setState({ status: 'failed', failure: classifyLaunchError(error) }),
     );

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import type { SoundId } from '../domain/sounds';
 import { runOrNotify } from '../stores/noticeStore';
 import { AmbientMixer } from '../stores/session/AmbientMixer';
@@ -23,5 +24,18 @@ export function useSoundPreview(soundIds: SoundId[], isOn: boolean): void {
     };
   }, [app, isOn, mixer, soundIds, volumes]);
 
-  useEffect(() => () => mixer.fadeOutAndRelease(), [mixer]);
+  // A preview has no lock-screen control, so it stops when the user leaves or unplugs headphones.
+  useEffect(() => {
+    const removeNoisyListener = app.services.audioFocus.addBecomingNoisyListener(() =>
+      mixer.release(),
+    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') mixer.fadeOutAndRelease();
+    });
+    return () => {
+      removeNoisyListener();
+      subscription.remove();
+      mixer.fadeOutAndRelease();
+    };
+  }, [app, mixer]);
 }

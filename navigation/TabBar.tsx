@@ -6,7 +6,7 @@ import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import { RADIUS } from '../constants/layout';
@@ -21,11 +21,17 @@ const TAB_ICONS: Record<keyof TabParamList, Icon> = {
   Favorites: HeartIcon,
 };
 
+/** iOS has no trait for `tab`; VoiceOver reads the buttons of a tab bar as tabs. */
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({ bar: 'tabbar', tab: 'button' } as const)
+    : ({ bar: 'tablist', tab: 'tab' } as const);
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={ROLES.bar}
       style={[
         styles.bar,
         {
@@ -42,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <Touchable
             key={key}
             accessibilityLabel={name}
-            accessibilityRole="tab"
+            accessibilityRole={ROLES.tab}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

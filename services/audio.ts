@@ -9,6 +9,8 @@ export interface PlayerStatus {
 }
 
 export interface Player {
+  /** Rejects when the source cannot be loaded. */
+  waitUntilLoaded(): Promise<void>;
   play(): void;
   seekTo(positionSec: number): Promise<void>;
   getPositionSec(): number;

@@ -14,6 +14,8 @@ export interface Health {
   requestPermission(): Promise<HealthPermission>;
   /** Resolves to the id of the sample. */
   writeSample(sample: MindfulSample): Promise<string>;
-  /** Also resolves when the sample no longer exists. */
+  /** Opens the screen on which the user can change the permission. */
+  openSettings(): void;
+  /** Also resolves when there is no such sample, as for an id in a backup from the other platform. */
   deleteSample(sampleId: string): Promise<void>;
 }

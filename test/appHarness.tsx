@@ -61,6 +61,7 @@ export async function createPhone({
     await flushEffects();
   }
 
+  let processServices;
   billing.isPro = isPro;
   if (!databaseBytes) {
     await writeDatabase(async (connection) => {
@@ -79,10 +80,17 @@ export async function createPhone({
     runEvent,
     getSessionRows: () => databaseFile.selectRows('SELECT * FROM sessions ORDER BY started_at'),
 
+    /** Starts a new process, which an entry point marks by a new `Services` object. */
     async launch() {
+      processServices = { ...services };
+      await phone.createActivity();
+    },
+
+    /** Mounts the app in the running process, as Android does after it has destroyed the activity. */
+    async createActivity() {
       render(
         <Profiler id="app" onRender={() => (phone.commitCount += 1)}>
-          <App services={services} />
+          <App services={processServices} />
         </Profiler>,
       );
       await flushEffects();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 /** Lets pending promises settle and the renders that they cause commit. No timer advances. */
 export async function flushEffects() {
@@ -22,7 +23,7 @@ export async function doubleTap(name) {
   await flushEffects();
 }
 
-export const openTab = (name) => press(name, 'tab');
+export const openTab = (name) => press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -64,7 +64,7 @@ export function BreathSetupSheet({
             icon={VibrateIcon}
             isOn={settings.breathVibrationOn}
             onChange={(breathVibrationOn) => void updateSettings(app, { breathVibrationOn })}
-            subtitle="Only while the app is on screen"
+            subtitle="While the app is open"
             title="Vibration"
           />
           <SoundsLinkRow onPress={() => setOpenSheet('sounds')} />

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     fontSize: 16,
     minHeight: BUTTON_HEIGHT,
     minWidth: 0,
-    outlineColor: 'transparent',
+
     padding: 0,
   },
 });

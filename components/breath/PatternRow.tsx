@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { findBuiltInPattern } from '../../constants/patternCatalog';
 import { formatTiming, type BreathPattern } from '../../domain/breathPattern';
+import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FavoriteButton } from '../common/FavoriteButton';
@@ -12,7 +13,7 @@ import { PatternCover } from './PatternCover';
 /** A pattern in a list. A tap opens its setup sheet. */
 export function PatternRow({ pattern }: { pattern: BreathPattern }): ReactElement {
   const [isSetupOpen, setIsSetupOpen] = useState(false);
-  const coverSize = useWindowDimensions().width < 360 ? 52 : 68;
+  const coverSize = useIsNarrowScreen() ? 52 : 68;
   const subtitle = findBuiltInPattern(pattern.id)?.subtitle;
   return (
     <Card style={styles.row}>

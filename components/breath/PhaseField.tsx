@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.heading.fontFamily,
     fontSize: 17,
     minHeight: MIN_TOUCH_SIZE,
-    outlineColor: 'transparent',
+
     padding: 0,
     textAlign: 'right',
   },

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 16,
     justifyContent: 'center',
-    paddingVertical: 16,
+    paddingVertical: 20,
   },
   texts: { gap: 6, maxWidth: 290 },
 });

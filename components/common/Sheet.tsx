@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { useColors } from '../../hooks/useTheme';
 import { hasSessionStarted } from '../../stores/session/sessionStore';
 import { AppText } from './AppText';
@@ -32,7 +33,7 @@ export interface SheetHandle {
 interface SheetProps {
   title: string;
   subtitle?: string;
-  /** Drawn to the left of the title. */
+  /** Drawn to the left of the title, where there is room. */
   cover?: ReactNode;
   closeLabel?: string;
   /** Called once the sheet has slid away. The parent then stops rendering it. */
@@ -76,12 +77,13 @@ export function Sheet({
   const { sessionStore } = useAppContext();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrowScreen = useIsNarrowScreen();
   const isTopSheet = useIsTopSheet();
   const modalRef = useRef<BottomSheetModal>(null);
   const closeSheet = (): void => modalRef.current?.dismiss();
 
   useImperativeHandle(ref, () => ({ closeSheet }));
-  useBackButton(closeSheet);
+  useBackButton(closeSheet, isTopSheet);
   useEffect(() => {
     modalRef.current?.present();
     // A session can start from a voice shortcut, and no sheet may keep previewing sound beneath it.
@@ -105,10 +107,9 @@ export function Sheet({
       handleComponent={Handle}
       onDismiss={onClose}
       stackBehavior="push"
-      topInset={insets.top + SPACING.screen}
+      topInset={insets.top + 8}
     >
       <BottomSheetScrollView
-        aria-hidden={!isTopSheet}
         contentContainerStyle={[
           styles.content,
           { paddingBottom: insets.bottom + SPACING.betweenCards },
@@ -117,8 +118,8 @@ export function Sheet({
         stickyHeaderIndices={[0]}
       >
         <View style={{ backgroundColor: colors.background }}>
-          <View style={styles.header}>
-            {cover}
+          <View aria-hidden={!isTopSheet} collapsable={false} style={styles.header}>
+            {!isNarrowScreen && cover}
             <View style={styles.titles}>
               <Heading variant={cover ? 'sectionTitle' : 'title'}>{title}</Heading>
               {subtitle !== undefined && (
@@ -138,7 +139,9 @@ export function Sheet({
             </Touchable>
           </View>
         </View>
-        <View style={styles.body}>{children}</View>
+        <View aria-hidden={!isTopSheet} collapsable={false} style={styles.body}>
+          {children}
+        </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -37,7 +37,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <OpenSheetIdsContext value={openSheetIdsState}>
       <BottomSheetModalProvider>
-        <View aria-hidden={openSheetIdsState[0].length > 0} style={styles.screen}>
+        {/* A view that is flattened until it is hidden would detach and reattach the whole screen. */}
+        <View
+          collapsable={false}
+          aria-hidden={openSheetIdsState[0].length > 0}
+          style={styles.screen}
+        >
           {children}
         </View>
       </BottomSheetModalProvider>

@@ -26,8 +26,14 @@ function ToastView({
   const colors = useColors();
   if (!message) return null;
   return (
-    <View aria-hidden={!isVisible} style={[styles.toast, { backgroundColor: colors.text }]}>
-      <ToastIcon color={colors.accentIcon} size={22} weight="fill" />
+    <View
+      aria-hidden={!isVisible}
+      onTouchEnd={() => Toast.hide()}
+      style={[styles.toast, { backgroundColor: colors.text }]}
+    >
+      <View>
+        <ToastIcon color={colors.accentIcon} size={22} weight="fill" />
+      </View>
       <AppText color="background" style={styles.message} variant="smallStrong">
         {message}
       </AppText>
@@ -47,7 +53,7 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** Draws the notices that `showNotice` raises. */
+/** Draws the notices that `showNotice` raises. A tap or a swipe dismisses one. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const notice = useNoticeStore((state) => state.notice);
@@ -60,8 +66,8 @@ export function ToastHost(): ReactElement {
     });
     AccessibilityInfo.announceForAccessibility(notice.message);
   }, [notice]);
-  // Below the header, so that the toast never covers a Back button.
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 56} />;
+
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + 6} />;
 }
 
 const styles = StyleSheet.create({

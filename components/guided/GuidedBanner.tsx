@@ -14,12 +14,18 @@ import { startSession } from '../../stores/session/sessionActions';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
+/** The average width of a character of the large title. */
+const TITLE_CHARACTER_WIDTH = 17;
+
 /** Suggests a meditation that suits the time of day and that the user can play. */
 export function GuidedBanner(): ReactElement {
   const app = useAppContext();
   const timeOfDay = useCalendarStore((calendar) => calendar.timeOfDay);
   const { label, meditation, backgroundColor, isDark } = getGuidedSuggestion(timeOfDay, useIsPro());
-  const coverSize = Math.min(176, useWindowDimensions().width * 0.44);
+  const { width, fontScale } = useWindowDimensions();
+  const coverSize = Math.min(176, width * 0.44);
+  const fitsLargeTitle =
+    meditation.title.length * TITLE_CHARACTER_WIDTH * fontScale < width / 2 - 30;
   const Cover = GUIDED_COVERS[meditation.id];
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const length = formatLength(meditation.durationSec);
@@ -46,7 +52,7 @@ export function GuidedBanner(): ReactElement {
         <AppText
           maxFontSizeMultiplier={1.2}
           style={{ color: colors.text }}
-          variant={meditation.title.length > 10 ? 'sectionTitle' : 'title'}
+          variant={fitsLargeTitle ? 'title' : 'sectionTitle'}
         >
           {meditation.title}
         </AppText>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { containsDate, type Period, type PeriodUnit } from '../../domain/historyPeriod';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { useCalendarStore, usePracticeStore } from '../../hooks/useStores';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -22,7 +22,7 @@ export function EmptyPeriod({ period, onSelectCurrentPeriod }: EmptyPeriodProps)
   const today = useCalendarStore((calendar) => calendar.today);
   const hasPracticed = usePracticeStore(({ streak }) => streak.lastPracticeDate !== null);
   // On a short screen a larger mascot would push the title out of view.
-  const mascotSize = useWindowDimensions().height < 700 ? 72 : 124;
+  const mascotSize = useIsShortScreen() ? 72 : 124;
   const currentPeriodName = CURRENT_PERIOD_NAMES[period.unit];
 
   if (!containsDate(period, today)) {

@@ -4,10 +4,11 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { FireIcon } from 'phosphor-react-native/src/icons/Fire';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
 import type { OverlayColors } from '../../constants/scenes';
 import { formatNumber } from '../../domain/text';
+import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { usePracticeStore } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -23,7 +24,7 @@ interface StatPillProps {
 
 function StatPill({ icon: PillIcon, iconColor, text, overlay }: StatPillProps): ReactElement {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       accessibilityRole="button"

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     ...TEXT_STYLES.body,
     maxHeight: 168,
     minHeight: 72,
-    outlineColor: 'transparent',
+
     padding: 0,
     textAlignVertical: 'top',
   },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { MOOD_NAMES, MOODS, type Mood } from '../../domain/journal';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -17,7 +18,7 @@ export function MoodPicker({
 }): ReactElement {
   const { device } = useAppContext().services;
   const colors = useColors();
-  const faceSize = useWindowDimensions().width < 360 ? 42 : 52;
+  const faceSize = useIsNarrowScreen() ? 42 : 52;
 
   function selectMood(mood: Mood): void {
     device.vibrateForSelection();

@@ -52,7 +52,7 @@ function Disc({ opacity, ...layer }: LayerProps & { opacity: number }): ReactEle
     <Animated.View
       style={[
         styles.disc,
-        { backgroundColor: useColors().accent, height: size, opacity, width: size },
+        { backgroundColor: useColors().breathCircle, height: size, opacity, width: size },
         useBreathScale(layer),
       ]}
     />

@@ -4,11 +4,12 @@ import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../constants/layout';
 import type { OverlayColors } from '../../constants/scenes';
 import { useAppContext } from '../../hooks/useAppContext';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { useSessionStore } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { pauseSession, resumeSession } from '../../stores/session/sessionActions';
@@ -77,7 +78,7 @@ export function PlayerControls({
 }: PlayerActions & { overlay: OverlayColors }): ReactElement {
   const app = useAppContext();
   const insets = useSafeAreaInsets();
-  const isShortScreen = useWindowDimensions().height < 700;
+  const isShortScreen = useIsShortScreen();
   const isPaused = useSessionStore(isSessionPaused);
   return (
     <View

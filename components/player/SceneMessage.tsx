@@ -7,6 +7,7 @@ import type { OverlayColors } from '../../constants/scenes';
 import { findCaption } from '../../domain/guided';
 import type { GuidedPlan, TimerPlan } from '../../domain/sessionPlan';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { useSessionStore } from '../../hooks/useStores';
 import { AppText } from '../common/AppText';
 import { getPauseMessage } from './pauseMessages';
@@ -23,11 +24,12 @@ export function SceneMessage({
   const caption = useSessionStore(({ positionSec }) =>
     plan.kind === 'guided' ? findCaption(getNarration(plan.guidedId).captions, positionSec) : null,
   );
+  const isShortScreen = useIsShortScreen();
   const message = pauseMessage ?? caption;
   useAnnouncement(pauseMessage);
 
   return (
-    <View style={styles.slot}>
+    <View style={[styles.slot, { height: plan.kind === 'guided' && !isShortScreen ? 96 : 76 }]}>
       {message !== null && (
         <Animated.View
           key={message}
@@ -39,6 +41,7 @@ export function SceneMessage({
             maxFontSizeMultiplier={1.5}
             style={{ color: overlay.text }}
             testID="player.message"
+            variant={isShortScreen ? 'small' : 'body'}
           >
             {message}
           </AppText>
@@ -50,14 +53,14 @@ export function SceneMessage({
 
 const styles = StyleSheet.create({
   // A fixed height, so that the ring does not move as lines come and go; a long line grows upward.
-  slot: { alignSelf: 'stretch', height: 96 },
+  slot: { alignSelf: 'stretch' },
   bubble: {
     alignSelf: 'center',
     borderRadius: RADIUS.card,
-    bottom: 10,
+    bottom: 6,
     boxShadow: '0 2px 10px rgba(42, 37, 34, 0.14)',
     paddingHorizontal: 16,
-    paddingVertical: 10,
+    paddingVertical: 8,
     position: 'absolute',
   },
 });

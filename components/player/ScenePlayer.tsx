@@ -13,9 +13,9 @@ import { ProgressRing } from './ProgressRing';
 import { SceneMessage } from './SceneMessage';
 
 const MAX_RING_SIZE = 236;
-const MIN_RING_SIZE = 104;
-/** The height that the spring, the message and the controls leave no room for a ring in. */
-const RESERVED_HEIGHT = { timer: 415, guided: 520 };
+const MIN_RING_SIZE = 118;
+/** The height that the spring, the texts and the controls take. */
+const RESERVED_HEIGHT = { timer: 372, guided: 520 };
 
 /** The player of a timer or a guided meditation, set in the hot spring. */
 export function ScenePlayer({

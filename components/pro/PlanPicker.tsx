@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     flexBasis: 0,
     flexGrow: 1,
     minWidth: 120,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     paddingVertical: 10,
   },
 });

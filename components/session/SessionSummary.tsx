@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, ZoomIn } from 'react-native-reanimated';
 import { getWholeMinutes, type Session } from '../../domain/session';
 import { formatCount } from '../../domain/text';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { AppText } from '../common/AppText';
 import { Heading } from '../common/Heading';
 import { Mascot } from '../common/Mascot';
 
 /** The top of Post-session: the cheering mascot, and what was practiced. */
 export function SessionSummary({ session }: { session: Session }): ReactElement {
-  const mascotSize = useWindowDimensions().height < 700 ? 92 : 156;
+  const mascotSize = useIsShortScreen() ? 92 : 156;
   return (
     <View style={styles.summary}>
       <Animated.View entering={ZoomIn.duration(600).easing(Easing.ease)}>

@@ -4,8 +4,8 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { usePermissionStore, useSettingsStore } from '../../hooks/useStores';
 import type { HealthPermission } from '../../services/health';
 import { setHealthOn } from '../../stores/actions/syncHealth';
+import { InlineNotice } from '../common/InlineNotice';
 import { SwitchRow } from '../common/Rows';
-import { PermissionNotice } from './PermissionNotice';
 
 function describeHealthSync(healthOn: boolean, permission: HealthPermission): string {
   if (permission === 'unavailable') return 'Unavailable on this device';
@@ -29,7 +29,8 @@ export function HealthRow(): ReactElement {
         title={storeName}
       />
       {permission === 'denied' && (
-        <PermissionNotice
+        <InlineNotice
+          action={{ label: 'Open settings', onPress: app.services.health.openSettings }}
           message={`Access is off. Allow Stillspring to save mindful minutes in ${storeName}.`}
         />
       )}

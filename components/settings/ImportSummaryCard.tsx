@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { parseLocalDate } from '../../domain/localDate';
 import { formatNumber } from '../../domain/text';
 import type { ImportSummary } from '../../domain/transfer/importChanges';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { LabeledValue } from '../common/LabeledValue';
 
 interface SummaryLine {
   label: string;
@@ -28,16 +28,9 @@ function createDateLines(dateRange: ImportSummary['dateRange']): SummaryLine[] {
 function SummaryLines({ lines }: { lines: SummaryLine[] }): ReactElement | null {
   if (lines.length === 0) return null;
   return (
-    <Card style={styles.card}>
-      {lines.map(({ label, value }) => (
-        <View key={label} accessibilityLabel={`${label}: ${value}`} accessible style={styles.line}>
-          <AppText color="textSecondary" style={styles.text} variant="small">
-            {label}
-          </AppText>
-          <AppText style={styles.text} variant="smallStrong">
-            {value}
-          </AppText>
-        </View>
+    <Card hasRows>
+      {lines.map((line) => (
+        <LabeledValue key={line.label} {...line} />
       ))}
     </Card>
   );
@@ -67,9 +60,4 @@ export function ImportSummaryCard({ summary }: { summary: ImportSummary }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  cards: { alignSelf: 'stretch', gap: 12 },
-  card: { gap: 12 },
-  line: { columnGap: 12, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  text: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ cards: { alignSelf: 'stretch', gap: 12 } });

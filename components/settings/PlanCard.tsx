@@ -14,31 +14,27 @@ import { Touchable } from '../common/Touchable';
 const FREE_PLAN = { title: 'Free plan', subtitle: 'See what Pro adds' };
 const PRO_PLAN = { title: 'Pro plan', subtitle: 'All features unlocked' };
 
-/** Shows the user's plan. For a free user it opens the Paywall. */
+/** Shows the user's plan, and opens the Paywall, which also lists what a Pro user has. */
 export function PlanCard(): ReactElement {
   const app = useAppContext();
   const colors = useColors();
   const isPro = useIsPro();
   const { title, subtitle } = isPro ? PRO_PLAN : FREE_PLAN;
 
-  const card = (
-    <Card color="accentSurfaceStrong" style={styles.card}>
-      <Mascot pose="hold" size={60} />
-      <View style={styles.texts}>
-        <AppText variant="sectionTitle">{title}</AppText>
-        <AppText variant="small">{subtitle}</AppText>
-      </View>
-      {isPro ? (
-        <SealCheckIcon color={colors.accentText} size={26} weight="fill" />
-      ) : (
-        <CaretRightIcon color={colors.text} size={16} weight="bold" />
-      )}
-    </Card>
-  );
-  if (isPro) return card;
   return (
     <Touchable accessibilityLabel={`${title}, ${subtitle}`} onPress={() => openPaywall(app)}>
-      {card}
+      <Card color="accentSurfaceStrong" style={styles.card}>
+        <Mascot pose="inhale" size={60} />
+        <View style={styles.texts}>
+          <AppText variant="sectionTitle">{title}</AppText>
+          <AppText variant="small">{subtitle}</AppText>
+        </View>
+        {isPro ? (
+          <SealCheckIcon color={colors.accentText} size={26} weight="fill" />
+        ) : (
+          <CaretRightIcon color={colors.text} size={16} weight="bold" />
+        )}
+      </Card>
     </Touchable>
   );
 }

@@ -5,8 +5,8 @@ import { formatTimeOfDay } from '../../domain/text';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useCalendarStore, usePermissionStore, useSettingsStore } from '../../hooks/useStores';
 import { setReminderOn } from '../../stores/actions/syncReminders';
+import { InlineNotice } from '../common/InlineNotice';
 import { SwitchRow } from '../common/Rows';
-import { PermissionNotice } from './PermissionNotice';
 
 export function ReminderRow(): ReactElement {
   const app = useAppContext();
@@ -22,7 +22,12 @@ export function ReminderRow(): ReactElement {
         subtitle={`${formatTimeOfDay(REMINDER_TIME, uses24HourClock)}, on days you haven’t practiced`}
         title="Streak reminder"
       />
-      {isDenied && <PermissionNotice message="Notifications are off in system settings" />}
+      {isDenied && (
+        <InlineNotice
+          action={{ label: 'Open settings', onPress: app.services.device.openSystemSettings }}
+          message="Notifications are off in system settings"
+        />
+      )}
     </>
   );
 }

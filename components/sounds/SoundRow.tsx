@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Cover } from '../common/Cover';
 import { getAdjustableProps } from '../common/getAdjustableProps';
-import { appendLockLabel, ProBadge } from '../common/ProBadge';
+import { appendLockLabel } from '../common/ProBadge';
 import { Toggle } from '../common/Toggle';
 import { Touchable } from '../common/Touchable';
 
@@ -37,10 +37,7 @@ export function SoundRow({ soundId, isSelected, isLocked }: SoundRowProps): Reac
     <Card color={isSelected ? 'accentSurface' : 'surface'} style={styles.row}>
       <Cover artwork={SoundCover} size={64} />
       <View style={styles.middle}>
-        <View style={styles.nameLine}>
-          <AppText variant="bodyStrong">{name}</AppText>
-          {isLocked && <ProBadge />}
-        </View>
+        <AppText variant="bodyStrong">{name}</AppText>
         <View
           {...getAdjustableProps({
             label: `${name} volume`,
@@ -73,7 +70,7 @@ export function SoundRow({ soundId, isSelected, isLocked }: SoundRowProps): Reac
         onPress={() => toggleSound(app, soundId)}
         style={styles.toggle}
       >
-        <Toggle isOn={isSelected} />
+        <Toggle isLocked={isLocked} isOn={isSelected} />
       </Touchable>
     </Card>
   );
@@ -88,7 +85,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   middle: { flex: 1, paddingTop: 6 },
-  nameLine: { alignItems: 'center', columnGap: 6, flexDirection: 'row', flexWrap: 'wrap' },
   slider: { height: MIN_TOUCH_SIZE },
   toggle: { alignSelf: 'stretch', justifyContent: 'center', paddingRight: 4 },
 });

@@ -22,7 +22,7 @@ export function SoundsSheet({ isPreviewOn = true, onClose }: SoundsSheetProps): 
   return (
     <Sheet
       onClose={onClose}
-      subtitle={isPro ? 'Mix up to two.' : 'One at a time, or mix two with Pro.'}
+      subtitle={isPro ? 'Mix up to two.' : 'Any one is free. Mix two with Pro.'}
       title="Sounds"
     >
       {SOUND_IDS.map((soundId) => {

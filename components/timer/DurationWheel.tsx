@@ -3,7 +3,7 @@ import WheelPicker, {
   withVirtualized,
   type RenderItemContainerProps,
 } from '@quidone/react-native-wheel-picker';
-import type { ReactElement } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { MAX_DURATION_MIN } from '../../domain/sessionPlan';
@@ -34,9 +34,15 @@ function WheelItem({ item, index, listRef }: Omit<WheelItemProps, 'key'>): React
   };
   return (
     // Not a button, because the wheel as a whole is the one control that takes focus.
-    <Animated.View onResponderRelease={() => listRef.current?.scrollToIndex({ index, animated: true })} onStartShouldSetResponder={() => true} style={[styles.item, style]}>
-        <AppText allowFontScaling={false} variant="numberLarge">{item.value}</AppText>
-      </Animated.View>
+    <Animated.View
+      onResponderRelease={() => listRef.current?.scrollToIndex({ index, animated: true })}
+      onStartShouldSetResponder={() => true}
+      style={[styles.item, style]}
+    >
+      <AppText allowFontScaling={false} variant="numberLarge">
+        {item.value}
+      </AppText>
+    </Animated.View>
   );
 }
 
@@ -44,17 +50,39 @@ function renderWheelItem({ key, ...itemProps }: WheelItemProps): ReactElement {
   return <WheelItem key={key} {...itemProps} />;
 }
 
+export interface DurationWheelHandle {
+  /** Differs from `durationMin` while the wheel still coasts, because it reports a value only at rest. */
+  getVisibleDurationMin(): number;
+}
+
 interface DurationWheelProps {
+  ref: Ref<DurationWheelHandle>;
   durationMin: number;
   onChange: (durationMin: number) => void;
 }
 
 /** A virtualized list, so it must not be placed inside a vertical scroll view. */
-export function DurationWheel({ durationMin, onChange }: DurationWheelProps): ReactElement {
+export function DurationWheel({ ref, durationMin, onChange }: DurationWheelProps): ReactElement {
   const { device } = useAppContext().services;
   const colors = useColors();
   const { height, fontScale } = useWindowDimensions();
   const valueText = formatCount(durationMin, 'minute');
+  /** The value under the highlight since the user touched the wheel; `null` when it moves by itself. */
+  const draggedMinRef = useRef<number | null>(null);
+
+  useImperativeHandle(ref, () => ({
+    getVisibleDurationMin: () => draggedMinRef.current ?? durationMin,
+  }));
+  useEffect(() => {
+    draggedMinRef.current = null;
+  }, [durationMin]);
+
+  function handleValueChanging(passingMin: number): void {
+    if (draggedMinRef.current === null) return;
+    draggedMinRef.current = passingMin;
+    device.vibrateForSelection();
+  }
+
   return (
     <View
       {...getAdjustableProps({
@@ -66,7 +94,11 @@ export function DurationWheel({ durationMin, onChange }: DurationWheelProps): Re
         onChange,
       })}
     >
-      <View aria-hidden style={styles.wheel}>
+      <View
+        aria-hidden
+        onTouchStart={() => (draggedMinRef.current ??= durationMin)}
+        style={styles.wheel}
+      >
         <View style={[styles.selection, { backgroundColor: colors.accentSurface }]}>
           <AppText
             color="accentText"
@@ -81,7 +113,7 @@ export function DurationWheel({ durationMin, onChange }: DurationWheelProps): Re
           data={ITEMS}
           itemHeight={ITEM_HEIGHT}
           onValueChanged={({ item }) => onChange(item.value)}
-          onValueChanging={device.vibrateForSelection}
+          onValueChanging={({ item }) => handleValueChanging(item.value)}
           renderItemContainer={renderWheelItem}
           renderOverlay={null}
           value={durationMin}

@@ -23,6 +23,7 @@ export function createFakeHealth(storeName = 'Apple Health'): FakeHealth {
     requestOutcome: 'granted',
     isFailing: false,
     samplesById: new Map(),
+    openSettings: () => undefined,
     getPermission: async () => health.permission,
     async requestPermission() {
       if (health.permission === 'undetermined') health.permission = health.requestOutcome;

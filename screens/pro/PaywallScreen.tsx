@@ -10,10 +10,12 @@ import { IconButton } from '../../components/common/IconButton';
 import { ProBenefits } from '../../components/pro/ProBenefits';
 import { PurchaseForm } from '../../components/pro/PurchaseForm';
 import { SpringScene } from '../../components/scene/SpringScene';
+import { StatusBarGround } from '../../components/scene/StatusBarGround';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { STORE_MESSAGES } from '../../constants/storeMessages';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useScene } from '../../hooks/useScene';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { useIsPro } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { showNotice } from '../../stores/noticeStore';
@@ -26,6 +28,7 @@ export function PaywallScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const scene = useScene('evening');
   const isFocused = useIsFocused();
+  const isShortScreen = useIsShortScreen();
   const isPro = useIsPro();
   const [wasProOnOpen] = useState(isPro);
   const [request] = useState(app.proStore.getState().paywallRequest);
@@ -46,11 +49,12 @@ export function PaywallScreen(): ReactElement {
         <SpringScene
           isMascotHappy={wasProOnOpen}
           scene={scene}
-          style={[styles.scene, { paddingTop: insets.top + 8 }]}
+          style={[styles.scene, { paddingTop: insets.top + 2 }]}
         />
         <View
           style={[
             styles.panel,
+            isShortScreen && styles.raisedPanel,
             { backgroundColor: colors.background, paddingBottom: insets.bottom + 4 },
           ]}
         >
@@ -75,6 +79,7 @@ export function PaywallScreen(): ReactElement {
           )}
         </View>
       </ScrollView>
+      <StatusBarGround scene={scene} />
       <View style={[styles.closeButton, { top: insets.top + 6 }]}>
         <IconButton
           backgroundColor={scene.overlay.control}
@@ -100,6 +105,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.screen,
     paddingTop: 18,
   },
+  // Covers the pool, so that the purchase button is in view without scrolling.
+  raisedPanel: { marginTop: -72, gap: 8 },
   terms: { paddingBottom: 8 },
   closeButton: { position: 'absolute', right: SPACING.screen },
 });

@@ -34,7 +34,7 @@ export function PlayerScreen(): ReactElement | null {
     });
     if (isConfirmed) await endSession(app);
   }
-  useBackButton(confirmEnd);
+  useBackButton(confirmEnd, !isSoundsSheetOpen);
 
   if (!plan) return null;
   const actions = { onEnd: confirmEnd, onOpenSounds: () => setIsSoundsSheetOpen(true) };

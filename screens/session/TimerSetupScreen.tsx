@@ -1,7 +1,7 @@
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -13,7 +13,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { BellSheet } from '../../components/session/BellSheet';
 import { SoundsLinkRow } from '../../components/sounds/SoundsLinkRow';
 import { SoundsSheet } from '../../components/sounds/SoundsSheet';
-import { DurationWheel } from '../../components/timer/DurationWheel';
+import { DurationWheel, type DurationWheelHandle } from '../../components/timer/DurationWheel';
 import { IntervalSheet } from '../../components/timer/IntervalSheet';
 import { BELLS } from '../../constants/cueCatalog';
 import { SPACING } from '../../constants/layout';
@@ -34,14 +34,16 @@ export function TimerSetupScreen(): ReactElement {
   // Stored only on Start, because the voice shortcut repeats the duration that was last used.
   const [durationMin, setDurationMin] = useState(settings.timerDurationMin);
   const [openSheet, setOpenSheet] = useState<'interval' | 'bell' | 'sounds' | null>(null);
-  const plan = { ...createTimerPlan(settings), durationMin };
+  const wheelRef = useRef<DurationWheelHandle>(null);
+  const plan = createTimerPlan(settings);
   const intervalMin = getAllowedIntervalMin(plan.intervalMin, settings.isPro);
   const isIntervalLocked = !canUseIntervalBells(settings.isPro);
   const closeSheet = (): void => setOpenSheet(null);
 
   async function startTimer(): Promise<void> {
-    await startSession(app, plan);
-    await updateSettings(app, { timerDurationMin: durationMin });
+    const timerDurationMin = wheelRef.current?.getVisibleDurationMin() ?? durationMin;
+    await startSession(app, { ...plan, durationMin: timerDurationMin });
+    await updateSettings(app, { timerDurationMin });
   }
 
   const header = (
@@ -51,7 +53,7 @@ export function TimerSetupScreen(): ReactElement {
         <Heading isCentered variant="title">
           How long today?
         </Heading>
-        <DurationWheel durationMin={durationMin} onChange={setDurationMin} />
+        <DurationWheel ref={wheelRef} durationMin={durationMin} onChange={setDurationMin} />
       </View>
     </>
   );

@@ -3,12 +3,12 @@ import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
 import { Heading } from '../../components/common/Heading';
 import { ContinueCard } from '../../components/home/ContinueCard';
 import { HomeScene } from '../../components/home/HomeScene';
 import { QuickStartRow } from '../../components/home/QuickStartRow';
+import { StatusBarGround } from '../../components/scene/StatusBarGround';
 import { MilestoneBanner } from '../../components/session/MilestoneBanner';
 import { SoundsSheet } from '../../components/sounds/SoundsSheet';
 import { RADIUS, SPACING } from '../../constants/layout';
@@ -23,7 +23,7 @@ function HomeMilestoneBanner(): ReactElement | null {
 export function HomeTab(): ReactElement {
   const navigation = useNavigation();
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+
   const scene = useScene();
   const [isSoundsSheetOpen, setIsSoundsSheetOpen] = useState(false);
 
@@ -58,13 +58,7 @@ export function HomeTab(): ReactElement {
           <QuickStartRow />
         </View>
       </ScrollView>
-      {/* Keeps the status bar legible when the content scrolls beneath it. */}
-      <View
-        style={[
-          styles.statusBarGround,
-          { backgroundColor: scene.skyColors[0], height: insets.top },
-        ]}
-      />
+      <StatusBarGround scene={scene} />
       {isSoundsSheetOpen && <SoundsSheet onClose={() => setIsSoundsSheetOpen(false)} />}
     </View>
   );
@@ -73,7 +67,6 @@ export function HomeTab(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1 },
-  statusBarGround: { left: 0, position: 'absolute', right: 0, top: 0 },
   panel: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

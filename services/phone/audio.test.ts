@@ -61,21 +61,36 @@ test.each([
   expect(listener.mock.calls).toEqual([[{ state, positionSec: 12 }]]);
 });
 
-test('seeks with no tolerance, once the source has loaded', async () => {
-  const { libraryPlayer, player } = createPlayers({ isLoaded: false });
-  const seek = player.seekTo(180);
-  await Promise.resolve();
-  expect(libraryPlayer.seekTo).not.toHaveBeenCalled();
-  libraryPlayer.emitStatus({ isLoaded: true });
-  await seek;
+test('sets the audio mode only once', async () => {
+  const audio = createAudio();
+  setAudioModeAsync.mockClear();
+  await audio.activate();
+  await audio.activate();
+  expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+test('seeks with no tolerance', async () => {
+  const { libraryPlayer, player } = createPlayers();
+  await player.seekTo(180);
   expect(libraryPlayer.seekTo).toHaveBeenCalledWith(180, 0, 0);
 });
 
-test('rejects a seek in a source that fails to load', async () => {
+test('waits for the status that reports the source as loaded', async () => {
   const { libraryPlayer, player } = createPlayers({ isLoaded: false });
-  const seek = player.seekTo(180);
+  const onLoaded = jest.fn();
+  const loading = player.waitUntilLoaded().then(onLoaded);
+  await libraryPlayer.emitStatus({ isLoaded: false });
+  expect(onLoaded).not.toHaveBeenCalled();
+  libraryPlayer.emitStatus({ isLoaded: true });
+  await loading;
+  expect(onLoaded).toHaveBeenCalled();
+});
+
+test('rejects the wait for a source that fails to load', async () => {
+  const { libraryPlayer, player } = createPlayers({ isLoaded: false });
+  const loading = player.waitUntilLoaded();
   libraryPlayer.emitStatus({ isLoaded: false, error: 'Source error' });
-  await expect(seek).rejects.toThrow('Source error');
+  await expect(loading).rejects.toThrow('Source error');
 });
 
 test('shows the lock screen controls without a scrubber', () => {

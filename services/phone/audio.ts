@@ -6,8 +6,10 @@ import {
 } from 'expo-audio';
 import type { Audio, Player, PlayerStatus } from '../audio';
 
-/** The library has no volume ramp, so fades advance on status events and need them often. */
-const STATUS_INTERVAL_MS = 100;
+/** The library has no volume ramp, so the fades of a loop advance on its status events. */
+const LOOP_STATUS_INTERVAL_MS = 100;
+/** Slower, because iOS rewrites the lock screen's information on each event. */
+const TRACK_STATUS_INTERVAL_MS = 250;
 
 function getPlayerState(player: AudioPlayer, status: AudioStatus): PlayerStatus['state'] {
   if (status.error) return 'failed';
@@ -33,11 +35,9 @@ function waitUntilLoaded(player: AudioPlayer): Promise<void> {
 function wrapPlayer(player: AudioPlayer): Player {
   return {
     play: () => player.play(),
-    async seekTo(positionSec) {
-      await waitUntilLoaded(player);
-      // Without explicit tolerances, iOS may land anywhere in the file.
-      await player.seekTo(positionSec, 0, 0);
-    },
+    waitUntilLoaded: () => waitUntilLoaded(player),
+    // Without explicit tolerances, iOS may land anywhere in the file.
+    seekTo: (positionSec) => player.seekTo(positionSec, 0, 0),
     getPositionSec: () => player.currentTime,
     setVolume(volume) {
       player.volume = volume;
@@ -61,18 +61,23 @@ function wrapPlayer(player: AudioPlayer): Player {
 }
 
 export function createAudio(): Audio {
+  let isModeSet = false;
   return {
-    // With `mixWithOthers`, Android would request no focus, and a call would not pause the session.
-    activate: () =>
-      setAudioModeAsync({
+    async activate() {
+      // Only once, because on Android each call also routes a phone call to the speaker.
+      if (isModeSet) return;
+      // With `mixWithOthers`, Android would request no focus, and a call would not pause the session.
+      await setAudioModeAsync({
         playsInSilentMode: true,
         shouldPlayInBackground: true,
         interruptionMode: 'doNotMix',
-      }),
+      });
+      isModeSet = true;
+    },
     createPlayer(source, { loop }) {
       // An active session keeps another app's audio from resuming at a pause or at the end.
       const player = createAudioPlayer(source, {
-        updateInterval: STATUS_INTERVAL_MS,
+        updateInterval: loop ? LOOP_STATUS_INTERVAL_MS : TRACK_STATUS_INTERVAL_MS,
         keepAudioSessionActive: true,
       });
       player.loop = loop;

@@ -4,6 +4,7 @@ import {
   initialize,
   insertRecords,
   MindfulnessSessionType,
+  openHealthConnectSettings,
   RecordingMethod,
   requestPermission,
 } from 'react-native-health-connect';
@@ -29,6 +30,7 @@ export function createHealth(): Health {
   return {
     storeName: 'Health Connect',
     getPermission,
+    openSettings: () => openHealthConnectSettings(),
     async requestPermission() {
       if (!(await support.isMindfulnessAvailable())) return 'unavailable';
       await initialize();
@@ -59,9 +61,7 @@ export function createHealth(): Health {
     // ISO 8601 interval. A range matches only this app's records, and sessions never overlap.
     async deleteSample(sampleId) {
       const [startTime, endTime] = sampleId.split('/');
-      if (!startTime || !endTime) {
-        throw new RangeError(`sampleId must be an ISO 8601 interval, received ${sampleId}`);
-      }
+      if (!startTime || !endTime) return;
       await initialize();
       await deleteRecordsByTimeRange(RECORD_TYPE, { operator: 'between', startTime, endTime });
     },

@@ -7,6 +7,8 @@ import {
   requestAuthorization,
   saveCategorySample,
 } from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+import { z } from 'zod';
 import type { Health, HealthPermission } from '../health';
 
 const SAMPLE_TYPE = 'HKCategoryTypeIdentifierMindfulSession';
@@ -28,6 +30,8 @@ export function createHealth(): Health {
   return {
     storeName: 'Apple Health',
     getPermission,
+    // The permission is in the Health app, not on the app's own page in Settings.
+    openSettings: () => void Linking.openURL('x-apple-health://').catch(() => undefined),
     async requestPermission() {
       // The result tells only that the prompt ended, not what the user chose.
       if (isHealthDataAvailable()) await requestAuthorization({ toShare: [SAMPLE_TYPE] });
@@ -47,6 +51,7 @@ export function createHealth(): Health {
       return sample.uuid;
     },
     async deleteSample(sampleId) {
+      if (!z.guid().safeParse(sampleId).success) return;
       try {
         await deleteObjects(SAMPLE_TYPE, { uuid: sampleId });
       } catch (error) {

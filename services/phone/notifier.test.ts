@@ -27,7 +27,9 @@ const modulesCore = jest.requireMock('expo-modules-core');
 const { requireNativeModule } = modulesCore;
 modulesCore.requireNativeModule = (name) =>
   REPLACED_MODULES.includes(name) ? native : requireNativeModule(name);
-const notifier = jest.requireActual('./notifier').createNotifier();
+const notifier = jest
+  .requireActual('./notifier')
+  .createNotifier({ getTimeZone: () => 'Europe/Berlin' });
 
 const MESSAGE = { title: 'Keep your streak', body: 'One quiet minute counts.' };
 const REMINDER_MS = Date.parse('2027-01-11T20:00Z');
@@ -68,11 +70,14 @@ test('a request resolves to what the user chose', async () => {
   expect(await notifier.requestPermission()).toBe('granted');
 });
 
-test('schedules a reminder with sound at the given instant', async () => {
+test('schedules a reminder with sound at the given instant, on iOS as a wall-clock time', async () => {
   await notifier.scheduleNotification(REMINDER_MS, MESSAGE);
   expect(getScheduledRequest()).toEqual({
     content: { ...MESSAGE, sound: true },
-    trigger: { type: 'date', timestamp: REMINDER_MS, channelId: 'reminders' },
+    trigger:
+      Platform.OS === 'android'
+        ? { type: 'date', timestamp: REMINDER_MS, channelId: 'reminders' }
+        : { type: 'calendar', year: 2027, month: 1, day: 11, hour: 21, minute: 0, repeats: false },
   });
 });
 

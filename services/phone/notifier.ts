@@ -1,5 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { getUtcOffsetMs } from '../../domain/zonedTime';
+import type { Clock } from '../clock';
 import type { NotificationPermission, Notifier } from '../notifier';
 import { recordPermissionRequest, wasPermissionRequested } from './permissionRequests';
 
@@ -29,7 +31,26 @@ async function getPermission(): Promise<NotificationPermission> {
   return canPrompt && !(await wasPermissionRequested('notifications')) ? 'undetermined' : 'denied';
 }
 
-export function createNotifier(): Notifier {
+/** On iOS a calendar trigger without a time zone follows the wall clock after a flight. Android has none. */
+function createReminderTrigger(
+  instantMs: number,
+  timeZone: string,
+): Notifications.NotificationTriggerInput {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
+  if (Platform.OS === 'android')
+    return { type: DATE, date: instantMs, channelId: REMINDER_CHANNEL_ID };
+  const wallClock = new Date(instantMs + getUtcOffsetMs(instantMs, timeZone));
+  return {
+    type: CALENDAR,
+    year: wallClock.getUTCFullYear(),
+    month: wallClock.getUTCMonth() + 1,
+    day: wallClock.getUTCDate(),
+    hour: wallClock.getUTCHours(),
+    minute: wallClock.getUTCMinutes(),
+  };
+}
+
+export function createNotifier(clock: Clock): Notifier {
   // Without a handler, a notification is dropped while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -52,11 +73,7 @@ export function createNotifier(): Notifier {
       await createChannels();
       await Notifications.scheduleNotificationAsync({
         content: { title, body, sound: true },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: instantMs,
-          channelId: REMINDER_CHANNEL_ID,
-        },
+        trigger: createReminderTrigger(instantMs, clock.getTimeZone()),
       });
     },
     cancelAllNotifications: () => Notifications.cancelAllScheduledNotificationsAsync(),

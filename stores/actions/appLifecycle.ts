@@ -4,7 +4,7 @@ import { readCalendarState } from '../calendarStore';
 import { refreshProStatus } from '../proStore';
 import { handleLink } from './handleLink';
 import { receiveWatchSessions } from './receiveWatchSessions';
-import { recoverSessions } from './recoverSessions';
+
 import { publishPracticeChange, syncServices } from './syncServices';
 
 function handleMinuteChange(app: AppContext): void {
@@ -22,15 +22,13 @@ export function handleForeground(app: AppContext): void {
   void refreshProStatus(app);
 }
 
-/** Does the launch work that the first screen does not wait for, and listens to the services. */
+/** Synchronizes the services, which the first screen does not wait for, and listens to them. */
 export function startBackgroundWork(app: AppContext): Unsubscribe {
-  const { billing, clock, documents, links, trackStorage, watchLink } = app.services;
-  // Files from an earlier run are only cache, so failing to delete them affects nothing.
-  void Promise.allSettled([trackStorage.deleteAllTracks(), documents.deleteCachedDocuments()]);
-  void recoverSessions(app);
+  const { billing, clock, links, watchLink } = app.services;
   void syncServices(app);
   void receiveWatchSessions(app);
   void refreshProStatus(app);
+  handleMinuteChange(app);
 
   const subscriptions = [
     billing.addStatusChangeListener(() => void refreshProStatus(app)),

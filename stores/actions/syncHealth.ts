@@ -31,24 +31,34 @@ async function writeSample(app: AppContext, { id, startedAt, endedAt }: Session)
   });
 }
 
+/** Runs `operation` for every item, so that one that keeps failing blocks no other, and then rethrows. */
+async function runForEach<Item>(
+  items: Item[],
+  operation: (item: Item) => Promise<void>,
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const item of items) await operation(item).catch((error: unknown) => errors.push(error));
+  if (errors.length > 0) throw errors[0];
+}
+
 async function writePendingSamples(app: AppContext): Promise<void> {
   while (app.settingsStore.getState().healthOn) {
     const sessions = await app.database.read((connection) =>
       listUnsyncedSessions(connection, BATCH_SIZE),
     );
     if (sessions.length === 0) return;
-    for (const session of sessions) await writeSample(app, session);
+    await runForEach(sessions, (session) => writeSample(app, session));
   }
 }
 
 async function deletePendingSamples(app: AppContext, permission: HealthPermission): Promise<void> {
   const { health, watchLink } = app.services;
-  for (const { writer, targetId } of await app.database.read(listSampleDeletions)) {
-    if (writer === 'phone' && permission !== 'granted') continue;
+  await runForEach(await app.database.read(listSampleDeletions), async ({ writer, targetId }) => {
+    if (writer === 'phone' && permission !== 'granted') return;
     if (writer === 'phone') await health.deleteSample(targetId);
     else await watchLink.requestSampleDeletion(targetId);
     await app.database.write((connection) => removeSampleDeletion(connection, targetId));
-  }
+  });
 }
 
 async function runHealthSync(app: AppContext): Promise<void> {

@@ -55,7 +55,8 @@ export class AmbientLoop {
   private handleStatus({ state, positionSec }: PlayerStatus): void {
     // A paused loop is released, because the library would resume it after the interruption.
     if (state === 'failed' || (state === 'paused' && this.hasPlayed)) return this.release();
-    if (state !== 'playing') return;
+    const isSteady = this.fadeInGain === 1 && this.fadeOutStartSec === null;
+    if (state !== 'playing' || isSteady) return;
     this.hasPlayed = true;
     // The maximum keeps the gain at 1 when the position wraps to the start of the loop.
     this.fadeInGain = Math.max(this.fadeInGain, getFadeInGain(positionSec, FADE_IN_SEC));

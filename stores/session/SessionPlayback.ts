@@ -49,8 +49,8 @@ export class SessionPlayback {
 
   async play(startPositionSec: number): Promise<void> {
     this.positionSec = startPositionSec;
+    await Promise.all([this.player.waitUntilLoaded(), this.services.audioFocus.requestFocus()]);
     if (startPositionSec > 0) await this.player.seekTo(startPositionSec);
-    await this.services.audioFocus.requestFocus();
     this.services.device.setKeepAwake(true);
     this.player.showOnLockScreen(this.plan.title);
     this.player.play();
@@ -85,7 +85,7 @@ export class SessionPlayback {
     if (state === 'failed') return this.handleStop('failure');
     if (state === 'playing' && !this.hasPlayed) {
       this.hasPlayed = true;
-      this.scheduleTick();
+      this.scheduleTick(this.getPositionSec());
     }
     // A new player reports "paused" until it starts, which is no interruption.
     if (state === 'loading' || (state === 'paused' && !this.hasPlayed)) return;
@@ -103,12 +103,12 @@ export class SessionPlayback {
    * Reads the position again at the next half second, on which every phase and countdown changes.
    * This only keeps the screen punctual: with timers stopped, status events do all the work.
    */
-  private scheduleTick(): void {
-    const delaySec = PHASE_STEP_SEC - (this.getPositionSec() % PHASE_STEP_SEC);
+  private scheduleTick(positionSec: number): void {
+    const delaySec = PHASE_STEP_SEC - (positionSec % PHASE_STEP_SEC);
     this.tickTimer = setTimeout(
       () => {
         this.advanceTo(this.getPositionSec());
-        if (!this.isReleased && !this.isInTail()) this.scheduleTick();
+        if (!this.isReleased && !this.isInTail()) this.scheduleTick(this.positionSec);
       },
       Math.ceil(delaySec * 1000),
     );

@@ -1,4 +1,5 @@
 import type { ActiveSession, Session } from '../../domain/session';
+import type { AppContext } from '../appContext';
 import type { SessionPlayback } from './SessionPlayback';
 
 export type PauseReason = 'user' | 'interruption' | 'failure';
@@ -17,6 +18,7 @@ export interface SessionState {
   pauseReason: PauseReason;
   /** Exists while playing, and on through the tail after the session has been saved. */
   playback: SessionPlayback | null;
+  /** The outcome of the last session, until Post-session has opened with it. */
   result: SessionResult | null;
 }
 
@@ -40,4 +42,11 @@ export function isSessionPaused(state: SessionState): boolean {
 
 export function hasSessionStarted(state: SessionState, previousState: SessionState): boolean {
   return state.status === 'playing' && previousState.status === 'starting';
+}
+
+/** Returns the result that has not been shown yet, and marks it as shown. */
+export function takeSessionResult(app: AppContext): SessionResult | null {
+  const { result } = app.sessionStore.getState();
+  if (result) app.sessionStore.setState({ result: null });
+  return result;
 }

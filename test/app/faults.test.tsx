@@ -57,6 +57,7 @@ test.each(SERVICE_METHODS)(
 
 test.each([
   ['audio', 'activate'],
+  ['audio', 'loadSource'],
   ['audioFocus', 'requestFocus'],
   ['trackStorage', 'readAsset'],
   ['trackStorage', 'writeTrack'],

@@ -114,6 +114,13 @@ describe('health sync', () => {
     expect(phone.health.samplesById.size).toBe(0);
   });
 
+  test('writes the other sessions when one of them keeps failing', async () => {
+    const phone = await launchApp({ sessions: [createSession(), createSession()] });
+    jest.spyOn(phone.health, 'writeSample').mockRejectedValueOnce(new Error('failure'));
+    await turnOnSetting('Apple Health');
+    expect(phone.health.samplesById.size).toBe(1);
+  });
+
   test('retries a failed deletion at the next launch', async () => {
     const phone = await launchWithHealth({ sessions: [createSession()] });
     phone.health.isFailing = true;

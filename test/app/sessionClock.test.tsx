@@ -103,7 +103,7 @@ describe('after an interruption at 3:00', () => {
 test('pauses when the headphones are unplugged', async () => {
   const phone = await launchApp();
   await startTimer(10);
-  await phone.runEvent(phone.audioFocus.emitInterruption);
+  await phone.runEvent(phone.audioFocus.emitBecomingNoisy);
   expect(screen.getByRole('button', { name: 'Resume' })).toBeVisible();
 });
 
@@ -228,4 +228,29 @@ test('shows the time to the next interval bell', async () => {
   await press('Start');
   await phone.play(216);
   expect(screen.getByText('Next bell in 2:24')).toBeVisible();
+});
+
+describe('when Android destroys the activity during a session', () => {
+  async function destroyActivity() {
+    const phone = await launchApp();
+    await startTimer(10);
+    await phone.play(300);
+    screen.unmount();
+    return phone;
+  }
+
+  test('returns to the player and records the whole session', async () => {
+    const phone = await destroyActivity();
+    await phone.createActivity();
+    expect(getRemainingTime()).toHaveTextContent('5:00');
+    await phone.play(300);
+    expect(getRecordedSeconds(phone)).toEqual([600]);
+  });
+
+  test('opens Post-session for a session that has ended since', async () => {
+    const phone = await destroyActivity();
+    await phone.play(320);
+    await phone.createActivity();
+    expect(screen.getByText('10 minutes · Silent timer')).toBeVisible();
+  });
 });

@@ -153,6 +153,14 @@ test.each([
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('About shows the license of the voice on request', async () => {
+  await launchApp();
+  await press('Settings');
+  await press('About and privacy');
+  await press('Show the voice license');
+  expect(screen.getByText(/Nagoya Institute of Technology/)).toBeOnTheScreen();
+});
+
 describe('Erase all data', () => {
   test('says that health samples and Pro are kept', async () => {
     await openSettings();

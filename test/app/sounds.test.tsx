@@ -153,3 +153,23 @@ test('plays a meditation over the chosen sound, with its spoken line as the capt
     'river',
   ]);
 });
+
+test.each([
+  ['the app goes to the background', (phone) => phone.setAppState('background')],
+  ['the headphones are unplugged', (phone) => phone.runEvent(phone.audioFocus.emitBecomingNoisy)],
+])('stops the preview when %s', async (_description, runEvent) => {
+  const phone = await launchApp();
+  await selectSounds('Rain');
+  await runEvent(phone);
+  await phone.play(1);
+  expect(phone.audio.getUnreleasedPlayers()).toEqual([]);
+});
+
+test('closes the sheet of the player with the back button, also after the Paywall', async () => {
+  const phone = await launchApp();
+  await startTimer(10);
+  await selectSounds('Rain', 'Ocean');
+  await press('Close');
+  await phone.pressBackButton();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+});

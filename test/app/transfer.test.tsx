@@ -100,7 +100,7 @@ describe('Insight Timer', () => {
     await chooseDocument(await openSettings(), INSIGHT_LOG);
     await confirmImport();
     await press('View history');
-    expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'History' })).toBeSelected();
   });
 
   test('writes no health samples', async () => {

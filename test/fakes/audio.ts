@@ -41,6 +41,7 @@ export function createFakeAudio(getDurationSec) {
         player.peakVolume = player.volume;
         void Promise.resolve().then(() => player.emitStatus());
       },
+      waitUntilLoaded: () => audio.loadSource(source),
       async seekTo(positionSec) {
         player.positionSec = positionSec;
       },
@@ -73,6 +74,7 @@ export function createFakeAudio(getDurationSec) {
   const audio = {
     players: [],
     activate: async () => {},
+    loadSource: async (_source) => {},
     createPlayer,
     getUnreleasedPlayers: () => audio.players.filter((player) => player.state !== 'released'),
     getTrackPlayer: () => audio.getUnreleasedPlayers().find((player) => !player.loop),

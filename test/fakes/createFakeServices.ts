@@ -79,7 +79,7 @@ function createFakeKeyValueStorage() {
 function createFakeAudioFocus() {
   const listeners = createListeners();
   return {
-    emitInterruption: listeners.emit,
+    emitBecomingNoisy: listeners.emit,
     requestFocus: jest.fn(),
     abandonFocus: jest.fn(),
     addBecomingNoisyListener: listeners.add,

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Scene } from '../../constants/scenes';
+
+/** A strip of sky that keeps the status bar legible when a scene scrolls away beneath it. */
+export function StatusBarGround({ scene }: { scene: Scene }): ReactElement {
+  const height = useSafeAreaInsets().top;
+  return <View style={[styles.ground, { backgroundColor: scene.skyColors[0], height }]} />;
+}
+
+const styles = StyleSheet.create({
+  ground: { left: 0, position: 'absolute', right: 0, top: 0 },
+});
