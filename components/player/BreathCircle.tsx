@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
@@ -20,6 +20,10 @@ const POSE_BY_PHASE: Record<Phase, MascotPose> = {
   exhale: 'exhale',
   holdOut: 'hold',
 };
+
+/** All are drawn once and stay mounted, because mounting a drawing would delay the phase label. */
+const POSES = [...new Set(Object.values(POSE_BY_PHASE))];
+const MemoizedMascot = memo(Mascot);
 
 /** Diameters as fractions of the ring. The discs gather behind the mascot on an empty breath. */
 const DISCS = [
@@ -65,7 +69,17 @@ function BreathingMascot({ plan, ...layer }: LayerProps & { plan: BreathPlan }):
   );
   return (
     <Animated.View style={[styles.mascot, useBreathScale(layer)]} testID="player.mascot">
-      <Mascot pose={POSE_BY_PHASE[phase ?? 'inhale']} size={layer.ringSize * layer.fullSize} />
+      {POSES.map((pose, index) => (
+        <View
+          key={pose}
+          style={[
+            index > 0 && styles.stackedPose,
+            pose !== POSE_BY_PHASE[phase ?? 'inhale'] && styles.hiddenPose,
+          ]}
+        >
+          <MemoizedMascot pose={pose} size={layer.ringSize * layer.fullSize} />
+        </View>
+      ))}
     </Animated.View>
   );
 }
@@ -93,4 +107,6 @@ export function BreathCircle({ plan, elapsedSec, ringSize }: BreathCircleProps):
 const styles = StyleSheet.create({
   disc: { borderRadius: RADIUS.pill, position: 'absolute' },
   mascot: { paddingBottom: 14 },
+  stackedPose: { position: 'absolute' },
+  hiddenPose: { opacity: 0 },
 });
