@@ -1,5 +1,5 @@
 import type { LocalDate } from '../domain/localDate';
-import type { StreakRun } from '../domain/streak';
+import { groupIntoRuns, type StreakRun } from '../domain/streak';
 import type { SqlConnection } from '../services/sqlConnection';
 
 export async function getMinutesOnDate(
@@ -14,14 +14,11 @@ export async function getMinutesOnDate(
 }
 
 /** Returns the runs of consecutive practice days in ascending order. */
-export function listStreakRuns(connection: SqlConnection): Promise<StreakRun[]> {
-  // Within a run the day number and the row number rise together, so their difference names the run.
-  return connection.getAllAsync<StreakRun>(
-    `SELECT min(local_date) AS startDate, max(local_date) AS endDate, count(*) AS dayCount
-     FROM (
-       SELECT local_date, julianday(local_date) - row_number() OVER (ORDER BY local_date) AS run_key
-       FROM daily_totals)
-     GROUP BY run_key ORDER BY run_key`,
+export async function listStreakRuns(connection: SqlConnection): Promise<StreakRun[]> {
+  // One text value, because thousands of rows take far longer to cross from the native module.
+  const row = await connection.getFirstAsync<{ dates: string | null }>(
+    'SELECT group_concat(local_date) AS dates FROM (SELECT local_date FROM daily_totals ORDER BY local_date)',
     [],
   );
+  return groupIntoRuns(row?.dates?.split(',') ?? []);
 }

@@ -3,6 +3,8 @@ import utc from 'dayjs/plugin/utc';
 
 dayjs.extend(utc);
 
+export const DAY_MS = 86_400_000;
+
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Strings of this form sort by date. */
 export type LocalDate = string;
 
@@ -24,5 +26,6 @@ export function addDays(localDate: LocalDate, dayCount: number): LocalDate {
 
 /** Returns the number of days from `start` to `end`; negative when `end` is earlier. */
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return parseLocalDate(end).diff(parseLocalDate(start), 'day');
+  // Runs for every practice day at launch, where dayjs would be slow. Both dates parse as UTC.
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }

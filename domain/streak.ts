@@ -19,6 +19,21 @@ const MILESTONE_STEP_DAYS = 50;
 /** Time zones span 26 hours, so after a flight west a recorded date can be two days ahead of today. */
 const MAX_TRAVEL_DAYS = 2;
 
+/** Groups distinct dates in ascending order into runs of consecutive days. */
+export function groupIntoRuns(practiceDates: LocalDate[]): StreakRun[] {
+  const runs: StreakRun[] = [];
+  for (const date of practiceDates) {
+    const run = runs.at(-1);
+    if (run && countDaysBetween(run.endDate, date) === 1) {
+      run.endDate = date;
+      run.dayCount += 1;
+    } else {
+      runs.push({ startDate: date, endDate: date, dayCount: 1 });
+    }
+  }
+  return runs;
+}
+
 /** Returns the run that practice today would extend. `runs` are in ascending order. */
 export function findCurrentRun(runs: StreakRun[], today: LocalDate): StreakRun | undefined {
   const latestStartDate = addDays(today, MAX_TRAVEL_DAYS);

@@ -1,6 +1,5 @@
-import type { LocalDate, LocalTime } from './localDate';
+import { DAY_MS, type LocalDate, type LocalTime } from './localDate';
 
-const DAY_MS = 86_400_000;
 const formatterByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 // Hermes caches the UTC offset until a restart, so conversions name the zone and go through Intl.

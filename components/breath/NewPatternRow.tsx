@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout';
+import { ROUND_BUTTON_STYLE, RADIUS, SPACING } from '../../constants/layout';
 import { canCreatePattern } from '../../domain/entitlements';
 import { useAppContext } from '../../hooks/useAppContext';
 import { useIsPro } from '../../hooks/useStores';
@@ -23,7 +23,7 @@ export function NewPatternRow(): ReactElement {
       onPress={() => runWhenUnlocked(app, isLocked, () => navigation.navigate('PatternEditor', {}))}
       style={[styles.row, { borderColor: colors.track }]}
     >
-      <View style={[styles.plus, { backgroundColor: colors.accentSurface }]}>
+      <View style={[ROUND_BUTTON_STYLE, { backgroundColor: colors.accentSurface }]}>
         <PlusIcon color={colors.accentText} size={20} weight="bold" />
       </View>
       <View style={styles.texts}>
@@ -46,13 +46,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 12,
     padding: SPACING.insideCard,
-  },
-  plus: {
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
   },
   texts: { flex: 1 },
 });

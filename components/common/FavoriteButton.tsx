@@ -6,6 +6,7 @@ import { useFavoriteStore } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { toggleFavorite } from '../../stores/favoriteStore';
 import { IconButton } from './IconButton';
+import { SelectionBounce } from './SelectionBounce';
 
 export function FavoriteButton({
   name,
@@ -23,12 +24,14 @@ export function FavoriteButton({
   }
 
   return (
-    <IconButton
-      color={isFavorite ? colors.favorite : colors.iconMuted}
-      icon={HeartIcon}
-      label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
-      onPress={handlePress}
-      weight={isFavorite ? 'fill' : 'bold'}
-    />
+    <SelectionBounce isSelected={isFavorite}>
+      <IconButton
+        color={isFavorite ? colors.favorite : colors.iconMuted}
+        icon={HeartIcon}
+        label={isFavorite ? `Remove ${name} from favorites` : `Add ${name} to favorites`}
+        onPress={handlePress}
+        weight={isFavorite ? 'fill' : 'bold'}
+      />
+    </SelectionBounce>
   );
 }

@@ -1,7 +1,6 @@
 import type { Icon, IconWeight } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
+import { ROUND_BUTTON_STYLE } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
@@ -30,7 +29,7 @@ export function IconButton({
       accessibilityLabel={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor }]}
+      style={[ROUND_BUTTON_STYLE, { backgroundColor }]}
     >
       <ButtonIcon
         color={isDisabled ? colors.track : (color ?? colors.text)}
@@ -40,13 +39,3 @@ export function IconButton({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-  },
-});

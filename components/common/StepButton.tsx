@@ -1,9 +1,8 @@
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../constants/colors';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
+import { ROUND_BUTTON_STYLE } from '../../constants/layout';
 import { useColors } from '../../hooks/useTheme';
 import { Touchable } from './Touchable';
 
@@ -47,19 +46,9 @@ export function StepButton({
       onLongPress={() => setIsHeld(true)}
       onPress={() => onStep(direction)}
       onPressOut={() => setIsHeld(false)}
-      style={[styles.button, { backgroundColor: colors[backgroundColor] }]}
+      style={[ROUND_BUTTON_STYLE, { backgroundColor: colors[backgroundColor] }]}
     >
       <StepIcon color={isDisabled ? colors.track : colors[color]} size={18} weight="bold" />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-  },
-});

@@ -2,7 +2,7 @@ import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FIRST_FREE_MEDITATION } from '../../constants/guidedCatalog';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/layout';
+import { ROUND_BUTTON_STYLE, RADIUS } from '../../constants/layout';
 import { createGuidedPlan } from '../../domain/planFactories';
 import { getPlanDurationSec, getPlanRefId } from '../../domain/sessionPlan';
 import { formatLength } from '../../domain/text';
@@ -41,7 +41,7 @@ export function ContinueCard(): ReactElement {
       {isLocked ? (
         <ProBadge />
       ) : (
-        <View style={[styles.playCircle, { backgroundColor: colors.accent }]}>
+        <View style={[ROUND_BUTTON_STYLE, { backgroundColor: colors.accent }]}>
           <PlayIcon color={colors.onAccent} size={18} weight="fill" />
         </View>
       )}
@@ -59,11 +59,4 @@ const styles = StyleSheet.create({
     paddingRight: 14,
   },
   texts: { flex: 1 },
-  playCircle: {
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-  },
 });

@@ -6,6 +6,7 @@ import { useAppContext } from '../../hooks/useAppContext';
 import { useIsNarrowScreen } from '../../hooks/useScreenSize';
 import { useColors } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
+import { SelectionBounce } from '../common/SelectionBounce';
 import { Touchable } from '../common/Touchable';
 import { MoodFace } from './MoodFace';
 
@@ -41,7 +42,9 @@ export function MoodPicker({
               isSelected && { backgroundColor: colors.accentSurface, borderColor: colors.accent },
             ]}
           >
-            <MoodFace isGray={!isSelected} mood={mood} size={faceSize} />
+            <SelectionBounce isSelected={isSelected}>
+              <MoodFace isGray={!isSelected} mood={mood} size={faceSize} />
+            </SelectionBounce>
             <AppText
               color={isSelected ? 'text' : 'textSecondary'}
               maxFontSizeMultiplier={1.2}

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../localDate';
 /** The parts of a date and time as written. `first` and `second` are the month and the day, in some order. */
 export interface WrittenDateTime {
   year: number;
@@ -11,7 +12,6 @@ export interface WrittenDateTime {
 
 const DATE_TIME = /^(\d{1,4})([/.-])(\d{1,2})\2(\d{1,4})(?:T|,?\s+)(.+?)\s*(Z|[+-]\d\d:?\d\d)?$/i;
 const CLOCK = /^(\d{1,3}):(\d{1,2})(?::(\d{1,2})(?:[.,](\d+))?)?\s*(?:([ap])\.?m\.?)?$/i;
-const DAY_MS = 86_400_000;
 
 /** Parses `H:M`, `H:M:S` or `H:M:S.f`, each with an optional AM or PM. */
 function parseClock(text: string): { totalMs: number; hasSeconds: boolean } | null {

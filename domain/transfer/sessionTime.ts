@@ -1,8 +1,8 @@
+import { DAY_MS } from '../localDate';
 import type { Session } from '../session';
 import { getInstantMs, getUtcOffsetMs } from '../zonedTime';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const WEEK_MS = 7 * DAY_MS;
 
 /** Wider than any time zone, past ones included. */
