@@ -12,7 +12,9 @@ interface AppTextProps extends TextProps {
 
 /** Text grows with the system setting up to 200%; text that is large already grows less. */
 function getMaxFontScale(variant: TextVariant): number {
-  return (TEXT_STYLES[variant].fontSize ?? 0) >= 28 ? 1.3 : 2;
+  const fontSize = TEXT_STYLES[variant].fontSize ?? 0;
+  if (fontSize >= 28) return 1.4;
+  return fontSize >= 20 ? 1.7 : 2;
 }
 
 export function AppText({

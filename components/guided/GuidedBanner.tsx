@@ -46,7 +46,11 @@ export function GuidedBanner(): ReactElement {
         />
       </View>
       <View style={{ paddingRight: coverSize - 34 }}>
-        <AppText style={{ color: colors.accentText }} variant="captionStrong">
+        <AppText
+          style={{ color: colors.accentText }}
+          maxFontSizeMultiplier={1.5}
+          variant="captionStrong"
+        >
           {label} · {length}
         </AppText>
         <AppText

@@ -56,9 +56,9 @@ const styles = StyleSheet.create({
   plan: {
     borderRadius: RADIUS.card,
     borderWidth: 2,
-    flexBasis: 0,
+
     flexGrow: 1,
-    minWidth: 120,
+    minWidth: '48%',
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
