@@ -46,7 +46,9 @@ export function createDevServices(options: DevOptions): DevServices {
     audioFocus: createAudioFocus(),
     billing,
     clock,
-    device: createDevice(),
+    device: isBrowser
+      ? { ...createDevice(), addBackButtonListener: () => () => undefined }
+      : createDevice(),
     documents: isBrowser ? createBrowserDocuments() : createDocuments(),
     health: createFakeHealth(Platform.OS === 'android' ? 'Health Connect' : 'Apple Health'),
     keyValueStorage: AsyncStorage,

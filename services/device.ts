@@ -1,4 +1,5 @@
 import type { Phase } from '../domain/breathPattern';
+import type { Unsubscribe } from './subscription';
 
 /** The small device capabilities that hold no state of their own. */
 export interface Device {
@@ -10,4 +11,6 @@ export interface Device {
   vibrateForPhase(phase: Phase): void;
   vibrateForSelection(): void;
   hideSplashScreen(): void;
+  /** The newest listener handles Android's back button, in place of its default action. */
+  addBackButtonListener(listener: () => void): Unsubscribe;
 }

@@ -9,7 +9,7 @@ import {
 } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { hide } from 'expo-splash-screen';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import type { Phase } from '../../domain/breathPattern';
 import type { Device } from '../device';
 
@@ -40,5 +40,12 @@ export function createDevice(): Device {
     vibrateForPhase: (phase) => ignoreRejection(VIBRATIONS[phase]()),
     vibrateForSelection: () => ignoreRejection(selectionAsync()),
     hideSplashScreen: () => hide(),
+    addBackButtonListener(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
   };
 }

@@ -12,6 +12,7 @@ import {
   SAMPLE_RATE_HZ,
   WAV_HEADER_BYTE_LENGTH,
 } from '../../domain/sessionTrack';
+import { createDevice } from '../../services/phone/device';
 import { createFakeAudio } from './audio';
 import { createFakeNotifier } from './notifier';
 import { createFakeTrackStorage } from './trackStorage';
@@ -45,6 +46,7 @@ function createFakeDevice() {
     vibrateForPhase: (phase) => void device.phaseVibrations.push(phase),
     vibrateForSelection: () => {},
     hideSplashScreen: jest.fn(),
+    addBackButtonListener: createDevice().addBackButtonListener,
   };
   return device;
 }
