@@ -9,6 +9,7 @@ import { openSqlConnection } from '../services/phone/sqlConnection';
 import { createTrackStorage } from '../services/phone/trackStorage';
 import type { Services } from '../services/services';
 import { createFakeNotifier, type FakeNotifier } from '../test/fakes/notifier';
+import { addDatabaseFaults, type DatabaseFaults } from './addDatabaseFaults';
 import { createBrowserDocuments } from './browser/documents';
 import { createBrowserTrackStorage } from './browser/trackStorage';
 import { createControllableAudio, type ControllableAudio } from './createControllableAudio';
@@ -25,6 +26,7 @@ export interface DevServices extends Services {
   audio: ControllableAudio;
   billing: FakeBilling;
   clock: ShiftableClock;
+  databaseFaults: DatabaseFaults;
   health: FakeHealth;
   links: FakeLinks;
   notifier: FakeNotifier;
@@ -36,6 +38,7 @@ export interface DevServices extends Services {
 export function createDevServices(options: DevOptions): DevServices {
   const isBrowser = Platform.OS === 'web';
   const billing = createFakeBilling();
+  const databaseFaults = { isFailing: false };
   const notifier = createFakeNotifier();
   const clock = createShiftableClock(createClock());
   if (options.nowMs !== null) clock.shiftTime(options.nowMs - clock.getNow());
@@ -46,6 +49,7 @@ export function createDevServices(options: DevOptions): DevServices {
     audioFocus: createAudioFocus(),
     billing,
     clock,
+    databaseFaults,
     device: isBrowser
       ? { ...createDevice(), addBackButtonListener: () => () => undefined }
       : createDevice(),
@@ -54,7 +58,11 @@ export function createDevServices(options: DevOptions): DevServices {
     keyValueStorage: AsyncStorage,
     links: createFakeLinks(),
     notifier,
-    openSqlConnection: addScenarios(openSqlConnection, options, clock, billing),
+    openSqlConnection: addDatabaseFaults(
+      addScenarios(openSqlConnection, options, clock, billing),
+      options.databaseFault,
+      databaseFaults,
+    ),
     trackStorage: isBrowser ? createBrowserTrackStorage() : createTrackStorage(),
     watchLink: createFakeWatchLink(),
     widgetBridge: createFakeWidgetBridge(),

@@ -5,7 +5,7 @@ export interface DevOptions {
   /** Starts the clock at this instant. */
   nowMs: number | null;
   hasPanel: boolean;
-  /** Makes the launch fail in this way, to show its error screen. */
+  /** `unreadable`, `newer` or `slow`, to show that screen of the launch. */
   databaseFault: string | null;
 }
 

@@ -1,6 +1,5 @@
 import { openDatabase } from '../db/database';
 import { insertFavorite } from '../db/favoriteRepository';
-import { DATABASE_VERSION, NewerDatabaseError } from '../db/migrations';
 import { upsertPattern } from '../db/patternRepository';
 import { findLastPlan, insertSessions } from '../db/sessionRepository';
 import { readSettings, writeSettings } from '../db/settingsRepository';
@@ -105,9 +104,6 @@ export function addScenarios(
   billing: FakeBilling,
 ): OpenSqlConnection {
   return async () => {
-    if (options.databaseFault === 'unreadable')
-      throw new Error('Simulated by ?database=unreadable');
-    if (options.databaseFault === 'newer') throw new NewerDatabaseError(DATABASE_VERSION + 1);
     const connection = await openSqlConnection();
     const database = await openDatabase(async () => connection);
     if (options.scenarioNames.length > 0)

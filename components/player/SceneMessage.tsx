@@ -29,7 +29,7 @@ export function SceneMessage({
   useAnnouncement(pauseMessage);
 
   return (
-    <View style={[styles.slot, { height: plan.kind === 'guided' && !isShortScreen ? 96 : 76 }]}>
+    <View style={[styles.slot, isShortScreen && styles.shortSlot]}>
       {message !== null && (
         <Animated.View
           key={message}
@@ -53,7 +53,8 @@ export function SceneMessage({
 
 const styles = StyleSheet.create({
   // A fixed height, so that the ring does not move as lines come and go; a long line grows upward.
-  slot: { alignSelf: 'stretch' },
+  slot: { alignSelf: 'stretch', height: 76, marginBottom: 20 },
+  shortSlot: { marginBottom: 0 },
   bubble: {
     alignSelf: 'center',
     borderRadius: RADIUS.card,

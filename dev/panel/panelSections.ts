@@ -108,6 +108,10 @@ export function getPanelSections(services: DevServices): PanelSection[] {
       ],
     },
     {
+      title: 'Database',
+      actions: createChoices(services.databaseFaults, 'isFailing', [false, true]),
+    },
+    {
       title: 'Watch',
       report: `${watchLink.outbox.length} unacknowledged, ${watchLink.sampleDeletionRequests.length} deletion requests`,
       actions: [

@@ -49,7 +49,7 @@ export function PaywallScreen(): ReactElement {
         <SpringScene
           isMascotHappy={wasProOnOpen}
           scene={scene}
-          style={[styles.scene, { paddingTop: insets.top + 2 }]}
+          style={[styles.scene, { paddingTop: insets.top + 22 }]}
         />
         <View
           style={[
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     paddingTop: 18,
   },
   // Covers the pool, so that the purchase button is in view without scrolling.
-  raisedPanel: { marginTop: -72, gap: 8 },
+  raisedPanel: { marginTop: -80, gap: 8 },
   terms: { paddingBottom: 8 },
   closeButton: { position: 'absolute', right: SPACING.screen },
 });

@@ -55,3 +55,7 @@ export async function endSession(page: Page): Promise<void> {
   await pressButton(page, 'End');
   await pressButton(page, 'End session');
 }
+
+export function failDatabase(page: Page): Promise<void> {
+  return page.evaluate(() => void (devServices.databaseFaults.isFailing = true));
+}

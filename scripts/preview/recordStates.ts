@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getControl, openTab, pressButton } from './appDriver';
+import { failDatabase, getControl, openTab, pressButton } from './appDriver';
 import { chooseFile, createInsightTimerLog, openImportScreen } from './importDriver';
 import type { ScreenState } from './screenState';
 
@@ -27,6 +27,13 @@ async function previewImport(page: Page, text = createInsightTimerLog(1240)): Pr
 
 export const RECORD_STATES: ScreenState[] = [
   { name: 'history-empty', reach: (page) => openTab(page, 'History') },
+  {
+    name: 'history-error',
+    async reach(page) {
+      await failDatabase(page);
+      await openTab(page, 'History');
+    },
+  },
   { name: 'history-day', query: REGULAR_USER, reach: (page) => openHistory(page, 'Day') },
   { name: 'history-week', query: REGULAR_USER, reach: (page) => openHistory(page, 'Week') },
   {
@@ -95,6 +102,22 @@ export const RECORD_STATES: ScreenState[] = [
   { name: 'import-start', reach: openImportScreen },
   { name: 'import-preview', reach: (page) => previewImport(page) },
   { name: 'import-rejected', reach: (page) => previewImport(page, 'Item,Price\nTea,3') },
+  {
+    name: 'import-write-failed',
+    async reach(page) {
+      await previewImport(page);
+      await page.getByTestId('import.preview').waitFor();
+      await failDatabase(page);
+      await pressButton(page, /^Import \d/);
+    },
+  },
+  {
+    name: 'import-reading',
+    async reach(page) {
+      await page.evaluate('File.prototype.text = () => new Promise(() => {}), null');
+      await previewImport(page);
+    },
+  },
   {
     name: 'import-result',
     async reach(page) {

@@ -1,9 +1,21 @@
 import type { Page } from '@playwright/test';
-import { endSession, getControl, openTab, pressButton, skipAhead, startTimer } from './appDriver';
+import {
+  endSession,
+  failDatabase,
+  getControl,
+  openTab,
+  pressButton,
+  skipAhead,
+  startTimer,
+} from './appDriver';
 import type { ScreenState } from './screenState';
 
 const PRO = { scenario: 'pro' };
 const LONGEST_REFLECTION = 'The breath slowed, and so did I. 🙂\n'.repeat(58);
+
+function waitForRemainingTime(page: Page, pattern: RegExp): Promise<void> {
+  return page.getByTestId('player.remainingTime').filter({ hasText: pattern }).waitFor();
+}
 
 async function finishTimer(page: Page): Promise<void> {
   await startTimer(page);
@@ -55,7 +67,9 @@ export const SESSION_STATES: ScreenState[] = [
     async reach(page) {
       await startTimer(page);
       await skipAhead(page, 440);
-      await page.getByText('2:39').waitFor();
+      await waitForRemainingTime(page, /^[12]:/);
+      // Nothing on screen shows when the checkpoint has been written.
+      await page.waitForTimeout(2000);
       await page.reload();
       await page.getByText('Your practice is safe').waitFor();
     },
@@ -70,6 +84,7 @@ export const SESSION_STATES: ScreenState[] = [
     query: { database: 'newer' },
     reach: (page) => getControl(page, 'button', 'Try again').waitFor(),
   },
+  { name: 'launch-loading', query: { database: 'slow' } },
   { name: 'timer-setup', reach: (page) => pressButton(page, 'Set a timer') },
   { name: 'timer-bell-sheet', reach: (page) => openTimerRow(page, /^Start and end bell/) },
   {
@@ -85,7 +100,7 @@ export const SESSION_STATES: ScreenState[] = [
     name: 'player-timer-interrupted',
     async reach(page) {
       await playPreset(page, /^Deep focus/, 180);
-      await page.getByText('16:59').waitFor();
+      await waitForRemainingTime(page, /^16:/);
       await page.evaluate(() => devServices.audio.interruptPlayback());
     },
   },
@@ -125,6 +140,13 @@ export const SESSION_STATES: ScreenState[] = [
     async reach(page) {
       await finishTimer(page);
       await getControl(page, 'textbox', 'Reflection').fill(LONGEST_REFLECTION);
+    },
+  },
+  {
+    name: 'post-session-save-failed',
+    async reach(page) {
+      await failDatabase(page);
+      await finishTimer(page);
     },
   },
   {
