@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '75%',
   // One test plays a whole minute of real audio.
   timeout: 150_000,
   expect: { timeout: 20_000 },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useColors } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -12,9 +13,17 @@ interface InlineNoticeProps {
 
 /** A lasting message inside a screen, with the action that resolves it. */
 export function InlineNotice({ message, action }: InlineNoticeProps): ReactElement {
+  const colors = useColors();
   useAnnouncement(message);
   return (
-    <Card color="accentSurface" style={[styles.notice, action && styles.withAction]}>
+    <Card
+      color="accentSurface"
+      style={[
+        styles.notice,
+        { borderColor: colors.accentSurfaceStrong },
+        action && styles.withAction,
+      ]}
+    >
       <AppText variant="small">{message}</AppText>
       {action && <Button {...action} style={styles.action} variant="link" />}
     </Card>
@@ -22,7 +31,7 @@ export function InlineNotice({ message, action }: InlineNoticeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingVertical: 12 },
+  notice: { borderWidth: 1, paddingVertical: 12 },
   withAction: { paddingBottom: 0 },
   action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

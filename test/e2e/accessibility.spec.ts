@@ -4,6 +4,13 @@ import { ALL_SCREEN_STATES } from '../../scripts/preview/allScreenStates';
 import { showScreenState } from '../../scripts/preview/screenState';
 import { test } from './fixtures';
 
+// Text that is fading in has no stable contrast.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+/** A toast fades on a timer even with Reduce Motion, so it is held fully visible or fully hidden. */
+const STEADY_TOAST_STYLE =
+  '[data-testid="toastAnimatedContainer"] { opacity: 1 !important } [data-testid="toastAnimatedContainer"] [aria-hidden="true"] { display: none }';
+
 async function listSeriousViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await page.evaluate(
@@ -23,6 +30,7 @@ async function listSeriousViolations(page, colorScheme) {
 for (const state of ALL_SCREEN_STATES) {
   test(`${state.name} has no serious or critical violation`, async ({ page, origin }) => {
     await showScreenState(page, origin, state);
+    await page.addStyleTag({ content: STEADY_TOAST_STYLE });
     expect([
       ...(await listSeriousViolations(page, 'light')),
       ...(await listSeriousViolations(page, 'dark')),

@@ -8,7 +8,10 @@ test('a downloaded backup restores the history after an erase', async ({ page, o
   await openApp(page, origin, { scenario: 'regular-user' });
   await pressButton(page, 'Settings');
   await pressButton(page, 'Export');
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Full backup')]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, 'Full backup'),
+  ]);
   await pressButton(page, 'Erase all data');
   await pressButton(page, 'Erase everything');
 
