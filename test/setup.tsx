@@ -1,17 +1,20 @@
-require('react-native-reanimated').setUpTests();
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
 
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
 jest.mock('@gorhom/bottom-sheet', () => {
-  const mock = require('@gorhom/bottom-sheet/mock');
-  const { createContext, useContext, useEffect, useId, useState, Fragment } = require('react');
+  const mock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  const { createContext, useContext, useEffect, useId, useState, Fragment } =
+    jest.requireActual('react');
   const PortalContext = createContext(null);
 
   // The library's mock draws a sheet in place and never dismisses it. The real one does both elsewhere.

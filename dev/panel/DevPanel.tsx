@@ -24,6 +24,7 @@ function PanelContent({ services }: { services: DevServices }): ReactElement {
           <View style={styles.actions}>
             {actions.map(({ label, isSelected, run }) => (
               <Touchable
+                accessibilityRole="button"
                 key={label}
                 onPress={run}
                 style={[styles.action, isSelected && styles.selectedAction]}

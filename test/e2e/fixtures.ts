@@ -4,7 +4,7 @@ import { startPreviewServer } from '../../scripts/preview/previewServer';
 /** Serves the exported preview as `origin`, and fails a test during which the page throws. */
 export const test = base.extend({
   origin: [
-    // Playwright reads a fixture's dependencies from this pattern, so it must be present.
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
     async ({}, provide) => {
       const server = await startPreviewServer();
       await provide(server.origin);
