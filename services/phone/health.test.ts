@@ -180,7 +180,7 @@ function defineHealthConnectTests() {
 
   test('has nothing to delete for a sample id in a backup from iOS', async () => {
     await health.deleteSample(SAMPLE_UUID);
-    expect(mockHealthConnect.deleteRecordsByTimeRange).not.toHaveBeenCalled();
+    expect(healthConnect.deleteRecordsByTimeRange).not.toHaveBeenCalled();
   });
 }
 
