@@ -3,13 +3,13 @@ import WheelPicker, {
   withVirtualized,
   type RenderItemContainerProps,
 } from '@quidone/react-native-wheel-picker';
-import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { MAX_DURATION_MIN } from '../../domain/sessionPlan';
 import { formatCount } from '../../domain/text';
-import { useAppContext } from '../../hooks/useAppContext';
 import { useColors } from '../../hooks/useTheme';
+import { useWheelValue } from '../../hooks/useWheelValue';
 import { AppText } from '../common/AppText';
 import { getAdjustableProps } from '../common/getAdjustableProps';
 
@@ -63,25 +63,12 @@ interface DurationWheelProps {
 
 /** A virtualized list, so it must not be placed inside a vertical scroll view. */
 export function DurationWheel({ ref, durationMin, onChange }: DurationWheelProps): ReactElement {
-  const { device } = useAppContext().services;
   const colors = useColors();
   const { height, fontScale } = useWindowDimensions();
   const valueText = formatCount(durationMin, 'minute');
-  /** The value under the highlight since the user touched the wheel; `null` when it moves by itself. */
-  const draggedMinRef = useRef<number | null>(null);
-
-  useImperativeHandle(ref, () => ({
-    getVisibleDurationMin: () => draggedMinRef.current ?? durationMin,
-  }));
-  useEffect(() => {
-    draggedMinRef.current = null;
-  }, [durationMin]);
-
-  function handleValueChanging(passingMin: number): void {
-    if (draggedMinRef.current === null) return;
-    draggedMinRef.current = passingMin;
-    device.vibrateForSelection();
-  }
+  const { getVisibleValue, handleTouchStart, handleValueChanging, handleValueChanged } =
+    useWheelValue(durationMin, onChange);
+  useImperativeHandle(ref, () => ({ getVisibleDurationMin: getVisibleValue }));
 
   return (
     <View
@@ -94,11 +81,7 @@ export function DurationWheel({ ref, durationMin, onChange }: DurationWheelProps
         onChange,
       })}
     >
-      <View
-        aria-hidden
-        onTouchStart={() => (draggedMinRef.current ??= durationMin)}
-        style={styles.wheel}
-      >
+      <View aria-hidden onTouchStart={handleTouchStart} style={styles.wheel}>
         <View style={[styles.selection, { backgroundColor: colors.accentSurface }]}>
           <AppText
             color="accentText"
@@ -112,7 +95,7 @@ export function DurationWheel({ ref, durationMin, onChange }: DurationWheelProps
         <VirtualizedWheel
           data={ITEMS}
           itemHeight={ITEM_HEIGHT}
-          onValueChanged={({ item }) => onChange(item.value)}
+          onValueChanged={({ item }) => handleValueChanged(item.value)}
           onValueChanging={({ item }) => handleValueChanging(item.value)}
           renderItemContainer={renderWheelItem}
           renderOverlay={null}
