@@ -1,5 +1,5 @@
 import { PHASE_STEP_SEC } from '../../domain/breathPattern';
-import { getEndPositionSec, type SessionPlan } from '../../domain/sessionPlan';
+import { getElapsedSec, getEndPositionSec, type SessionPlan } from '../../domain/sessionPlan';
 import { getFadeOutGain, type SoundSelection } from '../../domain/sounds';
 import type { Player, PlayerStatus } from '../../services/audio';
 import type { Services } from '../../services/services';
@@ -9,9 +9,11 @@ import type { Track } from './prepareTrack';
 
 /** Shorter than the shortest tail, so that the sounds are silent before their players stop. */
 const TAIL_FADE_SEC = 4;
+const CHECKPOINT_INTERVAL_SEC = 15;
 
 export interface PlaybackListener {
   onPosition(positionSec: number): void;
+  onCheckpoint(): void;
   /** The track stopped before the end of the practice, and the app had not asked for that. */
   onUnrequestedStop(reason: 'interruption' | 'failure'): void;
 }
@@ -29,6 +31,7 @@ export class SessionPlayback {
   private readonly subscriptions: Unsubscribe[];
   private positionSec = 0;
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
+  private checkpointIndex = 0;
   private hasPlayed = false;
   private isReleased = false;
 
@@ -90,8 +93,17 @@ export class SessionPlayback {
     // A new player reports "paused" until it starts, which is no interruption.
     if (state === 'loading' || (state === 'paused' && !this.hasPlayed)) return;
     this.advanceTo(positionSec);
+    if (state === 'playing') this.requestDueCheckpoint();
     if (state === 'paused') this.handleStop('interruption');
     if (state === 'finished') this.handleStop('failure');
+  }
+
+  /** Runs on status events and not on ticks, where the write would delay a phase label. */
+  private requestDueCheckpoint(): void {
+    const index = Math.floor(getElapsedSec(this.plan, this.positionSec) / CHECKPOINT_INTERVAL_SEC);
+    if (index === this.checkpointIndex || this.isInTail()) return;
+    this.checkpointIndex = index;
+    this.listener.onCheckpoint();
   }
 
   private handleStop(reason: 'interruption' | 'failure'): void {

@@ -2,7 +2,7 @@ import { findGuidedMeditation } from '../../constants/guidedCatalog';
 import { writeCheckpoint } from '../../db/checkpointRepository';
 import { getAllowedPlan, getAllowedSoundIds, isMeditationLocked } from '../../domain/entitlements';
 import { createSessionRecord, isRecordable, type ActiveSession } from '../../domain/session';
-import { getElapsedSec, getEndPositionSec, type SessionPlan } from '../../domain/sessionPlan';
+import { getEndPositionSec, type SessionPlan } from '../../domain/sessionPlan';
 import { recordSession } from '../actions/recordSession';
 import { syncReminders } from '../actions/syncReminders';
 import type { AppContext } from '../appContext';
@@ -11,8 +11,6 @@ import { openPaywall } from '../proStore';
 import { InsufficientSpaceError, prepareTrack } from './prepareTrack';
 import { SessionPlayback } from './SessionPlayback';
 import { INITIAL_SESSION_STATE, type PauseReason } from './sessionStore';
-
-const CHECKPOINT_INTERVAL_SEC = 15;
 
 export function isPlanLocked(plan: SessionPlan, isPro: boolean): boolean {
   const meditation = plan.kind === 'guided' ? findGuidedMeditation(plan.guidedId) : undefined;
@@ -95,6 +93,7 @@ async function startPlayback(app: AppContext, { plan }: ActiveSession): Promise<
     const track = await prepareTrack(app.services, plan);
     playback = new SessionPlayback(app.services, plan, track, {
       onPosition: (positionSec) => handlePosition(app, plan, positionSec),
+      onCheckpoint: () => void saveCheckpoint(app),
       onUnrequestedStop: (reason) => pauseSession(app, reason),
     });
     await playback.play(app.sessionStore.getState().positionSec);
@@ -117,20 +116,9 @@ function describePlaybackError(error: unknown): string {
 }
 
 function handlePosition(app: AppContext, plan: SessionPlan, positionSec: number): void {
-  const { status, positionSec: previousPositionSec } = app.sessionStore.getState();
-  if (status !== 'playing') return;
+  if (app.sessionStore.getState().status !== 'playing') return;
   app.sessionStore.setState({ positionSec });
-  if (positionSec >= getEndPositionSec(plan)) {
-    void endSession(app);
-  } else if (
-    getCheckpointIndex(plan, positionSec) > getCheckpointIndex(plan, previousPositionSec)
-  ) {
-    void saveCheckpoint(app);
-  }
-}
-
-function getCheckpointIndex(plan: SessionPlan, positionSec: number): number {
-  return Math.floor(getElapsedSec(plan, positionSec) / CHECKPOINT_INTERVAL_SEC);
+  if (positionSec >= getEndPositionSec(plan)) void endSession(app);
 }
 
 async function saveCheckpoint(app: AppContext): Promise<void> {
