@@ -60,7 +60,6 @@ export function getBreathState(timing: BreathTiming, elapsedSec: number): Breath
 
 /** Returns how full the lungs are, from 0 to 1, eased at both ends of an inhale and an exhale. */
 export function getBreathLevel(timing: BreathTiming, elapsedSec: number): number {
-  'worklet';
   const { inhaleSec, holdInSec, exhaleSec, holdOutSec } = timing;
   const offsetSec = elapsedSec % (inhaleSec + holdInSec + exhaleSec + holdOutSec);
   const exhaleStartSec = inhaleSec + holdInSec;

@@ -1,18 +1,16 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useDerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { cubicBezier } from 'react-native-reanimated';
 import type { MascotPose } from '../../constants/artwork';
 import { RADIUS } from '../../constants/layout';
-import { getBreathLevel, getBreathStateAtPosition } from '../../domain/breathing';
-import type { Phase } from '../../domain/breathPattern';
+import { getBreathLevel, getBreathStateAtPosition, getPhaseSpans } from '../../domain/breathing';
+import { getCycleSec, type Phase } from '../../domain/breathPattern';
 import type { BreathPlan } from '../../domain/sessionPlan';
+import type { PlaybackAnchor } from '../../hooks/usePlaybackAnchor';
 import { useSessionStore } from '../../hooks/useStores';
 import { useColors } from '../../hooks/useTheme';
 import { Mascot } from '../common/Mascot';
+import { KeyframedView } from './KeyframedView';
 
 const POSE_BY_PHASE: Record<Phase, MascotPose> = {
   inhale: 'inhale',
@@ -33,73 +31,96 @@ const DISCS = [
 ];
 const MASCOT = { fullSize: 0.58, emptySize: 0.43 };
 
-interface LayerProps {
-  level: SharedValue<number>;
-  ringSize: number;
+/** The curve of `getBreathLevel` between two keyframes. */
+const EASE_IN_OUT_SINE = cubicBezier(0.37, 0, 0.63, 1);
+
+interface BreathingLayerProps {
+  plan: BreathPlan;
+  anchor: PlaybackAnchor;
   fullSize: number;
   emptySize: number;
+  style: StyleProp<ViewStyle>;
+  testID?: string;
+  children?: ReactNode;
 }
 
-function useBreathScale({
-  level,
+function BreathingLayer({
+  plan: { timing },
   fullSize,
   emptySize,
-}: LayerProps): ReturnType<typeof useAnimatedStyle> {
-  return useAnimatedStyle(() => ({
-    transform: [{ scale: (emptySize + (fullSize - emptySize) * level.get()) / fullSize }],
-  }));
-}
-
-function Disc({ opacity, ...layer }: LayerProps & { opacity: number }): ReactElement {
-  const size = layer.ringSize * layer.fullSize;
+  ...viewProps
+}: BreathingLayerProps): ReactElement {
   return (
-    <Animated.View
-      style={[
-        styles.disc,
-        { backgroundColor: useColors().breathCircle, height: size, opacity, width: size },
-        useBreathScale(layer),
+    <KeyframedView
+      {...viewProps}
+      easing={EASE_IN_OUT_SINE}
+      getTransform={(elapsedSec) => [
+        {
+          scale:
+            (emptySize + (fullSize - emptySize) * getBreathLevel(timing, elapsedSec)) / fullSize,
+        },
       ]}
+      keyframeTimesSec={getPhaseSpans(timing).map(({ startSec }) => startSec)}
+      periodSec={getCycleSec(timing)}
     />
   );
 }
 
-function BreathingMascot({ plan, ...layer }: LayerProps & { plan: BreathPlan }): ReactElement {
+function PhasePose({ plan, size }: { plan: BreathPlan; size: number }): ReactElement[] {
   const phase = useSessionStore(
     ({ positionSec }) => getBreathStateAtPosition(plan, positionSec)?.phase,
   );
-  return (
-    <Animated.View style={[styles.mascot, useBreathScale(layer)]} testID="player.mascot">
-      {POSES.map((pose, index) => (
-        <View
-          key={pose}
-          style={[
-            index > 0 && styles.stackedPose,
-            pose !== POSE_BY_PHASE[phase ?? 'inhale'] && styles.hiddenPose,
-          ]}
-        >
-          <MemoizedMascot pose={pose} size={layer.ringSize * layer.fullSize} />
-        </View>
-      ))}
-    </Animated.View>
-  );
+  return POSES.map((pose, index) => (
+    <View
+      key={pose}
+      style={[
+        index > 0 && styles.stackedPose,
+        pose !== POSE_BY_PHASE[phase ?? 'inhale'] && styles.hiddenPose,
+      ]}
+    >
+      <MemoizedMascot pose={pose} size={size} />
+    </View>
+  ));
 }
 
 interface BreathCircleProps {
   plan: BreathPlan;
-  elapsedSec: SharedValue<number>;
+  anchor: PlaybackAnchor;
   ringSize: number;
 }
 
 /** Grows on the inhale, rests on a hold and shrinks on the exhale, with the mascot breathing along. */
-export function BreathCircle({ plan, elapsedSec, ringSize }: BreathCircleProps): ReactElement {
-  const { timing } = plan;
-  const level = useDerivedValue(() => getBreathLevel(timing, Math.max(0, elapsedSec.get())));
+export function BreathCircle({ plan, anchor, ringSize }: BreathCircleProps): ReactElement {
+  const colors = useColors();
   return (
     <>
-      {DISCS.map((disc) => (
-        <Disc key={disc.fullSize} level={level} ringSize={ringSize} {...disc} />
+      {DISCS.map(({ fullSize, emptySize, opacity }) => (
+        <BreathingLayer
+          key={fullSize}
+          anchor={anchor}
+          emptySize={emptySize}
+          fullSize={fullSize}
+          plan={plan}
+          style={[
+            styles.disc,
+            {
+              backgroundColor: colors.breathCircle,
+              opacity,
+              height: ringSize * fullSize,
+              width: ringSize * fullSize,
+            },
+          ]}
+        />
       ))}
-      <BreathingMascot level={level} plan={plan} ringSize={ringSize} {...MASCOT} />
+      <BreathingLayer
+        {...MASCOT}
+        anchor={anchor}
+        plan={plan}
+        style={styles.mascot}
+        testID="player.mascot"
+      >
+        <PhasePose plan={plan} size={ringSize * MASCOT.fullSize} />
+      </BreathingLayer>
     </>
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/layout';
 import { DAYLIGHT_OVERLAY, NIGHT_OVERLAY } from '../../constants/scenes';
-import { getPlanDurationSec, type BreathPlan } from '../../domain/sessionPlan';
-import { useAnimatedElapsedSec } from '../../hooks/useAnimatedElapsedSec';
+import type { BreathPlan } from '../../domain/sessionPlan';
 import { usePhaseFeedback } from '../../hooks/usePhaseFeedback';
+import { usePlaybackAnchor } from '../../hooks/usePlaybackAnchor';
 import { useIsDarkTheme } from '../../hooks/useTheme';
 import { Heading } from '../common/Heading';
 import { BreathCircle } from './BreathCircle';
@@ -35,7 +35,7 @@ export function BreathPlayer({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const look = useIsDarkTheme() ? DARK_LOOK : LIGHT_LOOK;
-  const elapsedSec = useAnimatedElapsedSec(plan);
+  const anchor = usePlaybackAnchor(plan);
   const ringSize = Math.min(width - 56, height - insets.top - insets.bottom - RESERVED_HEIGHT);
   usePhaseFeedback(plan);
 
@@ -48,13 +48,8 @@ export function BreathPlayer({
         <BreathProgressText plan={plan} />
       </View>
       <View style={styles.guide}>
-        <ProgressRing
-          durationSec={getPlanDurationSec(plan)}
-          elapsedSec={elapsedSec}
-          size={ringSize}
-          trackColor={look.ringTrack}
-        >
-          <BreathCircle elapsedSec={elapsedSec} plan={plan} ringSize={ringSize} />
+        <ProgressRing anchor={anchor} size={ringSize} trackColor={look.ringTrack}>
+          <BreathCircle anchor={anchor} plan={plan} ringSize={ringSize} />
         </ProgressRing>
         <BreathInstruction plan={plan} />
       </View>

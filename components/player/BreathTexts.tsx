@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBreathStateAtPosition, PHASE_INSTRUCTIONS } from '../../domain/breathing';
 import { getLeadInSec, getRemainingSec, type BreathPlan } from '../../domain/sessionPlan';
@@ -26,21 +26,25 @@ function getCycleNumber(plan: BreathPlan, positionSec: number): number {
   );
 }
 
+/** Subscribes for its text alone, so that a tick does not render the styled `AppText` around it. */
+function PositionText({ getText }: { getText(positionSec: number): string | number }): ReactNode {
+  return useSessionStore(({ positionSec }) => getText(positionSec));
+}
+
 export function BreathProgressText({ plan }: { plan: BreathPlan }): ReactElement {
-  const cycleNumber = useSessionStore(({ positionSec }) => getCycleNumber(plan, positionSec));
-  const remainingText = useSessionStore(({ positionSec }) =>
-    formatDuration(getRemainingSec(plan, positionSec)),
-  );
   return (
     <AppText color="textSecondary" isCentered maxFontSizeMultiplier={1.4} variant="small">
-      Cycle {cycleNumber} of {plan.cycleCount} ·{' '}
+      Cycle <PositionText getText={(positionSec) => getCycleNumber(plan, positionSec)} /> of{' '}
+      {plan.cycleCount} ·{' '}
       <AppText
         color="textSecondary"
         maxFontSizeMultiplier={1.4}
         testID="player.remainingTime"
         variant="small"
       >
-        {remainingText}
+        <PositionText
+          getText={(positionSec) => formatDuration(getRemainingSec(plan, positionSec))}
+        />
       </AppText>{' '}
       left
     </AppText>
@@ -48,14 +52,16 @@ export function BreathProgressText({ plan }: { plan: BreathPlan }): ReactElement
 }
 
 export function BreathInstruction({ plan }: { plan: BreathPlan }): ReactElement {
-  const instruction = useSessionStore(({ positionSec }) => getInstruction(plan, positionSec));
-  const secondsLeft = useSessionStore(({ positionSec }) => getSecondsLeft(plan, positionSec));
   const pauseMessage = useSessionStore(getPauseMessage);
   useAnnouncement(pauseMessage);
   return (
     <View style={styles.instruction}>
       <AppText isCentered testID="player.phase" variant="display">
-        {pauseMessage ? 'Paused' : instruction}
+        {pauseMessage ? (
+          'Paused'
+        ) : (
+          <PositionText getText={(positionSec) => getInstruction(plan, positionSec)} />
+        )}
       </AppText>
       {pauseMessage ? (
         <AppText color="textSecondary" isCentered maxFontSizeMultiplier={1.4} variant="small">
@@ -63,7 +69,7 @@ export function BreathInstruction({ plan }: { plan: BreathPlan }): ReactElement 
         </AppText>
       ) : (
         <AppText color="accentText" isCentered variant="numberLarge">
-          {secondsLeft}
+          <PositionText getText={(positionSec) => getSecondsLeft(plan, positionSec)} />
         </AppText>
       )}
     </View>

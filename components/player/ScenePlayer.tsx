@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/layout';
-import { getPlanDurationSec, type GuidedPlan, type TimerPlan } from '../../domain/sessionPlan';
-import { useAnimatedElapsedSec } from '../../hooks/useAnimatedElapsedSec';
+import type { GuidedPlan, TimerPlan } from '../../domain/sessionPlan';
+import { usePlaybackAnchor } from '../../hooks/usePlaybackAnchor';
 import { useScene } from '../../hooks/useScene';
 import { Heading } from '../common/Heading';
 import { SpringScene } from '../scene/SpringScene';
@@ -25,7 +25,7 @@ export function ScenePlayer({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const scene = useScene(plan.kind === 'guided' && plan.guidedId === 'sleep' ? 'night' : undefined);
-  const elapsedSec = useAnimatedElapsedSec(plan);
+  const anchor = usePlaybackAnchor(plan);
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT[plan.kind];
   const ringSize = Math.min(MAX_RING_SIZE, Math.max(MIN_RING_SIZE, availableHeight * 0.85));
   const { overlay } = scene;
@@ -40,12 +40,7 @@ export function ScenePlayer({
                 {plan.title}
               </Heading>
             )}
-            <ProgressRing
-              durationSec={getPlanDurationSec(plan)}
-              elapsedSec={elapsedSec}
-              size={ringSize}
-              trackColor={overlay.ringTrack}
-            >
+            <ProgressRing anchor={anchor} size={ringSize} trackColor={overlay.ringTrack}>
               <Countdown isCompact={ringSize < 190} overlay={overlay} plan={plan} />
             </ProgressRing>
           </View>

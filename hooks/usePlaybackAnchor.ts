@@ -1,0 +1,53 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { getLeadInSec, getPlanDurationSec, type SessionPlan } from '../domain/sessionPlan';
+import type { SessionState } from '../stores/session/sessionStore';
+import { useAppContext } from './useAppContext';
+
+/** Larger than the jitter of a player's position, and too small to see. */
+const MAX_DRIFT_SEC = 0.1;
+
+/** The point in a session from which its animations run. */
+export interface PlaybackAnchor {
+  /** The practice time, which is negative during the lead-in. */
+  elapsedSec: number;
+  durationSec: number;
+  /** The time on the monotonic clock at which `elapsedSec` is 0, or `null` while nothing plays. */
+  originSec: number | null;
+}
+
+function createAnchor(plan: SessionPlan, state: SessionState): PlaybackAnchor {
+  // The stored position is up to half a second old while the track plays.
+  const positionSec = state.playback?.getPositionSec() ?? state.positionSec;
+  const durationSec = getPlanDurationSec(plan);
+  const elapsedSec = Math.min(durationSec, positionSec - getLeadInSec(plan));
+  const originSec = state.status === 'playing' ? performance.now() / 1000 - elapsedSec : null;
+  return { elapsedSec, durationSec, originSec };
+}
+
+function areAnchorsInSync(first: PlaybackAnchor, second: PlaybackAnchor): boolean {
+  if (first.originSec === null || second.originSec === null)
+    return first.originSec === second.originSec;
+  return Math.abs(first.originSec - second.originSec) < MAX_DRIFT_SEC;
+}
+
+/** Changes when the screen gains focus, on pause and resume, and when the playback position drifts. */
+export function usePlaybackAnchor(plan: SessionPlan): PlaybackAnchor {
+  const { sessionStore } = useAppContext();
+  const [anchor, setAnchor] = useState(() => createAnchor(plan, sessionStore.getState()));
+
+  useFocusEffect(
+    useCallback(() => {
+      let currentAnchor = createAnchor(plan, sessionStore.getState());
+      setAnchor(currentAnchor);
+      return sessionStore.subscribe((state) => {
+        const nextAnchor = createAnchor(plan, state);
+        if (areAnchorsInSync(currentAnchor, nextAnchor)) return;
+        currentAnchor = nextAnchor;
+        setAnchor(currentAnchor);
+      });
+    }, [plan, sessionStore]),
+  );
+
+  return anchor;
+}
