@@ -43,6 +43,15 @@ export function getAllowedSoundIds(soundIds: SoundId[], isPro: boolean): SoundId
   return soundIds.slice(0, getSoundLimit(isPro));
 }
 
+/** A running session keeps the sounds that it started with, even a preset's or a lapsed mix. */
+export function getSelectedSoundIds(
+  sessionSoundIds: SoundId[] | undefined,
+  savedSoundIds: SoundId[],
+  isPro: boolean,
+): SoundId[] {
+  return sessionSoundIds ?? getAllowedSoundIds(savedSoundIds, isPro);
+}
+
 export function getSoundAdditionOutcome(
   selectedCount: number,
   isPro: boolean,

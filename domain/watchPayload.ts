@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { patternNameSchema } from './breathPattern';
+import { TIMER_TITLE } from './planFactories';
 import { MIN_RECORDED_SEC, type Session } from './session';
 import { MAX_DURATION_MIN } from './sessionPlan';
 
@@ -61,7 +62,7 @@ export function parseWatchPayload(payload: string, nowMs: number): Session | nul
     id: data.id,
     kind: data.kind,
     refId: data.kind === 'breath' ? data.patternId : null,
-    title: data.kind === 'breath' ? data.patternName : 'Silent timer',
+    title: data.kind === 'breath' ? data.patternName : TIMER_TITLE,
     startedAt: data.startedAt,
     endedAt: data.startedAt + data.actualSec * 1000,
     localDate: data.localDate,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getAllowedSoundIds } from '../domain/entitlements';
+import { getSelectedSoundIds } from '../domain/entitlements';
 import type { SoundId } from '../domain/sounds';
 import { getRunningSession } from '../stores/session/sessionStore';
 import { useIsPro, useSessionStore, useSoundStore } from './useStores';
@@ -10,7 +10,7 @@ export function useSelectedSoundIds(): SoundId[] {
   const savedSoundIds = useSoundStore((selection) => selection.soundIds);
   const isPro = useIsPro();
   return useMemo(
-    () => sessionSoundIds ?? getAllowedSoundIds(savedSoundIds, isPro),
+    () => getSelectedSoundIds(sessionSoundIds, savedSoundIds, isPro),
     [isPro, savedSoundIds, sessionSoundIds],
   );
 }

@@ -1,4 +1,4 @@
-import { getAllowedSoundIds, getSoundAdditionOutcome } from '../../domain/entitlements';
+import { getSelectedSoundIds, getSoundAdditionOutcome } from '../../domain/entitlements';
 import { MAX_MIX_SIZE, type SoundId } from '../../domain/sounds';
 import type { AppContext } from '../appContext';
 import { showNotice } from '../noticeStore';
@@ -6,14 +6,6 @@ import { openPaywall } from '../proStore';
 import { applySessionSounds } from '../session/sessionActions';
 import { getRunningSession } from '../session/sessionStore';
 import { setSoundVolume, updateSoundSelection } from '../soundStore';
-
-/** A running session keeps the sounds that it started with, even a preset's or a lapsed mix. */
-function getSelectedSoundIds(app: AppContext): SoundId[] {
-  return (
-    getRunningSession(app.sessionStore.getState())?.soundIds ??
-    getAllowedSoundIds(app.soundStore.getState().soundIds, app.settingsStore.getState().isPro)
-  );
-}
 
 function selectSounds(app: AppContext, soundIds: SoundId[]): void {
   void updateSoundSelection(app, { soundIds });
@@ -26,14 +18,19 @@ function selectSounds(app: AppContext, soundIds: SoundId[]): void {
 }
 
 export function toggleSound(app: AppContext, soundId: SoundId): void {
-  const soundIds = getSelectedSoundIds(app);
+  const { isPro } = app.settingsStore.getState();
+  const soundIds = getSelectedSoundIds(
+    getRunningSession(app.sessionStore.getState())?.soundIds,
+    app.soundStore.getState().soundIds,
+    isPro,
+  );
   if (soundIds.includes(soundId)) {
     return selectSounds(
       app,
       soundIds.filter((selectedId) => selectedId !== soundId),
     );
   }
-  switch (getSoundAdditionOutcome(soundIds.length, app.settingsStore.getState().isPro)) {
+  switch (getSoundAdditionOutcome(soundIds.length, isPro)) {
     case 'allowed':
       return selectSounds(app, [...soundIds, soundId]);
     case 'needsPro':
