@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { getLeadInSec, getPlanDurationSec, type SessionPlan } from '../domain/sessionPlan';
-import type { SessionState } from '../stores/session/sessionStore';
+import type { AppContext } from '../stores/appContext';
 import { useAppContext } from './useAppContext';
 
 /** Larger than the jitter of a player's position, and too small to see. */
@@ -16,12 +16,14 @@ export interface PlaybackAnchor {
   originSec: number | null;
 }
 
-function createAnchor(plan: SessionPlan, state: SessionState): PlaybackAnchor {
+function createAnchor(app: AppContext, plan: SessionPlan): PlaybackAnchor {
+  const state = app.sessionStore.getState();
   // The stored position is up to half a second old while the track plays.
   const positionSec = state.playback?.getPositionSec() ?? state.positionSec;
   const durationSec = getPlanDurationSec(plan);
   const elapsedSec = Math.min(durationSec, positionSec - getLeadInSec(plan));
-  const originSec = state.status === 'playing' ? performance.now() / 1000 - elapsedSec : null;
+  const nowSec = app.services.clock.getMonotonicNow() / 1000;
+  const originSec = state.status === 'playing' ? nowSec - elapsedSec : null;
   return { elapsedSec, durationSec, originSec };
 }
 
@@ -33,20 +35,20 @@ function areAnchorsInSync(first: PlaybackAnchor, second: PlaybackAnchor): boolea
 
 /** Changes when the screen gains focus, on pause and resume, and when the playback position drifts. */
 export function usePlaybackAnchor(plan: SessionPlan): PlaybackAnchor {
-  const { sessionStore } = useAppContext();
-  const [anchor, setAnchor] = useState(() => createAnchor(plan, sessionStore.getState()));
+  const app = useAppContext();
+  const [anchor, setAnchor] = useState(() => createAnchor(app, plan));
 
   useFocusEffect(
     useCallback(() => {
-      let currentAnchor = createAnchor(plan, sessionStore.getState());
+      let currentAnchor = createAnchor(app, plan);
       setAnchor(currentAnchor);
-      return sessionStore.subscribe((state) => {
-        const nextAnchor = createAnchor(plan, state);
+      return app.sessionStore.subscribe(() => {
+        const nextAnchor = createAnchor(app, plan);
         if (areAnchorsInSync(currentAnchor, nextAnchor)) return;
         currentAnchor = nextAnchor;
         setAnchor(currentAnchor);
       });
-    }, [plan, sessionStore]),
+    }, [app, plan]),
   );
 
   return anchor;

@@ -9,6 +9,8 @@ export interface CalendarPreferences {
 export interface Clock {
   /** Returns milliseconds since the epoch. */
   getNow(): number;
+  /** Returns milliseconds on the clock of animations, which a change of the device's time does not move. */
+  getMonotonicNow(): number;
   /** Returns the IANA name of the device's current time zone. */
   getTimeZone(): string;
   getCalendarPreferences(): CalendarPreferences;

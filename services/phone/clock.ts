@@ -6,6 +6,7 @@ const MINUTE_MS = 60_000;
 export function createClock(): Clock {
   return {
     getNow: () => Date.now(),
+    getMonotonicNow: () => performance.now(),
     getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
     getCalendarPreferences() {
       const { firstWeekday, uses24hourClock } = getCalendars()[0];

@@ -28,6 +28,7 @@ function createFakeClock(nowMs, timeZone) {
     calendarPreferences: { firstWeekday: 1, uses24HourClock: false },
     emitMinute: listeners.emit,
     getNow: () => clock.nowMs,
+    getMonotonicNow: () => clock.nowMs,
     getTimeZone: () => clock.timeZone,
     getCalendarPreferences: () => clock.calendarPreferences,
     addMinuteListener: listeners.add,
