@@ -10,6 +10,8 @@ import type { Track } from './prepareTrack';
 /** Shorter than the shortest tail, so that the sounds are silent before their players stop. */
 const TAIL_FADE_SEC = 4;
 const CHECKPOINT_INTERVAL_SEC = 15;
+/** Half a frame. A tick reads this far ahead, because its render is displayed on a later frame. */
+const TICK_LEAD_SEC = 0.008;
 
 export interface PlaybackListener {
   onPosition(positionSec: number): void;
@@ -119,7 +121,7 @@ export class SessionPlayback {
     const delaySec = PHASE_STEP_SEC - (positionSec % PHASE_STEP_SEC);
     this.tickTimer = setTimeout(
       () => {
-        this.advanceTo(this.getPositionSec());
+        this.advanceTo(this.player.getPositionSec() + TICK_LEAD_SEC);
         if (!this.isReleased && !this.isInTail()) this.scheduleTick(this.positionSec);
       },
       Math.ceil(delaySec * 1000),

@@ -82,6 +82,24 @@ describe('the player', () => {
     expect(screen.getByTestId('player.phase')).toHaveTextContent('Hold');
   });
 
+  test('changes the phase half a frame before its cue', async () => {
+    const phone = await launchApp();
+    await startBoxBreathing();
+    await phone.play(COUNT_IN_SEC + 3.75, 0.25);
+    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + 3.995;
+    await phone.advanceTimers(500);
+    expect(screen.getByTestId('player.phase')).toHaveTextContent('Hold');
+  });
+
+  test('keeps the phase while the audio stalls just before its cue', async () => {
+    const phone = await launchApp();
+    await startBoxBreathing();
+    await phone.play(COUNT_IN_SEC + 3.75, 0.25);
+    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + 3.98;
+    await phone.advanceTimers(2000);
+    expect(screen.getByTestId('player.phase')).toHaveTextContent('Breathe in');
+  });
+
   test('commits one render a second although status events come ten times as often', async () => {
     const phone = await launchApp();
     await startBoxBreathing();
