@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { getLeadInSec, getPlanDurationSec, type SessionPlan } from '../domain/sessionPlan';
 import type { AppContext } from '../stores/appContext';
+import { getCurrentPositionSec } from '../stores/session/sessionStore';
 import { useAppContext } from './useAppContext';
 
 /** Larger than the jitter of a player's position, and too small to see. */
@@ -18,10 +19,8 @@ export interface PlaybackAnchor {
 
 function createAnchor(app: AppContext, plan: SessionPlan): PlaybackAnchor {
   const state = app.sessionStore.getState();
-  // The stored position is up to half a second old while the track plays.
-  const positionSec = state.playback?.getPositionSec() ?? state.positionSec;
   const durationSec = getPlanDurationSec(plan);
-  const elapsedSec = Math.min(durationSec, positionSec - getLeadInSec(plan));
+  const elapsedSec = Math.min(durationSec, getCurrentPositionSec(state) - getLeadInSec(plan));
   const nowSec = app.services.clock.getMonotonicNow() / 1000;
   const originSec = state.status === 'playing' ? nowSec - elapsedSec : null;
   return { elapsedSec, durationSec, originSec };

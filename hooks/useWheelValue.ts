@@ -13,25 +13,26 @@ interface WheelValue {
 export function useWheelValue(value: number, onChange: (value: number) => void): WheelValue {
   const { device } = useAppContext().services;
   const highlightedValueRef = useRef(value);
-  const moverRef = useRef<'none' | 'finger' | 'newValue'>('none');
+  const scrollSourceRef = useRef<'none' | 'touch' | 'newValue'>('none');
 
   useEffect(() => {
-    moverRef.current = highlightedValueRef.current === value ? 'none' : 'newValue';
+    scrollSourceRef.current = highlightedValueRef.current === value ? 'none' : 'newValue';
   }, [value]);
 
   return {
-    getVisibleValue: () => (moverRef.current === 'finger' ? highlightedValueRef.current : value),
+    getVisibleValue: () =>
+      scrollSourceRef.current === 'touch' ? highlightedValueRef.current : value,
     handleTouchStart() {
-      moverRef.current = 'finger';
+      scrollSourceRef.current = 'touch';
     },
     handleValueChanging(passingValue) {
       highlightedValueRef.current = passingValue;
-      if (moverRef.current === 'finger') device.vibrateForSelection();
-      else if (passingValue === value) moverRef.current = 'none';
+      if (scrollSourceRef.current === 'touch') device.vibrateForSelection();
+      else if (passingValue === value) scrollSourceRef.current = 'none';
     },
     handleValueChanged(restingValue) {
       // A slow frame on the way to a new value reads as the end of a scroll, and must not replace it.
-      if (moverRef.current !== 'newValue') onChange(restingValue);
+      if (scrollSourceRef.current !== 'newValue') onChange(restingValue);
     },
   };
 }

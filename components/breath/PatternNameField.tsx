@@ -60,7 +60,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
     minHeight: BUTTON_HEIGHT,
     minWidth: 0,
-
     padding: 0,
   },
 });

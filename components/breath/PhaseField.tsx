@@ -82,7 +82,6 @@ const styles = StyleSheet.create({
     fontFamily: TEXT_STYLES.heading.fontFamily,
     fontSize: 17,
     minHeight: MIN_TOUCH_SIZE,
-
     padding: 0,
     textAlign: 'right',
   },

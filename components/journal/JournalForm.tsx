@@ -61,7 +61,6 @@ const styles = StyleSheet.create({
     ...TEXT_STYLES.body,
     maxHeight: 168,
     minHeight: 72,
-
     padding: 0,
     textAlignVertical: 'top',
   },

@@ -56,7 +56,6 @@ const styles = StyleSheet.create({
   plan: {
     borderRadius: RADIUS.card,
     borderWidth: 2,
-
     flexGrow: 1,
     minWidth: '48%',
     paddingHorizontal: 12,

@@ -10,7 +10,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { ProBenefits } from '../../components/pro/ProBenefits';
 import { PurchaseForm } from '../../components/pro/PurchaseForm';
 import { SpringScene } from '../../components/scene/SpringScene';
-import { StatusBarGround } from '../../components/scene/StatusBarGround';
+import { StatusBarBackground } from '../../components/scene/StatusBarBackground';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { STORE_MESSAGES } from '../../constants/storeMessages';
 import { useAppContext } from '../../hooks/useAppContext';
@@ -79,7 +79,7 @@ export function PaywallScreen(): ReactElement {
           )}
         </View>
       </ScrollView>
-      <StatusBarGround scene={scene} />
+      <StatusBarBackground scene={scene} />
       <View style={[styles.closeButton, { top: insets.top + 6 }]}>
         <IconButton
           backgroundColor={scene.overlay.control}

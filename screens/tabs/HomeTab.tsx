@@ -8,7 +8,7 @@ import { Heading } from '../../components/common/Heading';
 import { ContinueCard } from '../../components/home/ContinueCard';
 import { HomeScene } from '../../components/home/HomeScene';
 import { QuickStartRow } from '../../components/home/QuickStartRow';
-import { StatusBarGround } from '../../components/scene/StatusBarGround';
+import { StatusBarBackground } from '../../components/scene/StatusBarBackground';
 import { MilestoneBanner } from '../../components/session/MilestoneBanner';
 import { SoundsSheet } from '../../components/sounds/SoundsSheet';
 import { RADIUS, SPACING } from '../../constants/layout';
@@ -23,7 +23,6 @@ function HomeMilestoneBanner(): ReactElement | null {
 export function HomeTab(): ReactElement {
   const navigation = useNavigation();
   const colors = useColors();
-
   const scene = useScene();
   const [isSoundsSheetOpen, setIsSoundsSheetOpen] = useState(false);
 
@@ -58,7 +57,7 @@ export function HomeTab(): ReactElement {
           <QuickStartRow />
         </View>
       </ScrollView>
-      <StatusBarGround scene={scene} />
+      <StatusBarBackground scene={scene} />
       {isSoundsSheetOpen && <SoundsSheet onClose={() => setIsSoundsSheetOpen(false)} />}
     </View>
   );

@@ -114,7 +114,7 @@ export class SessionPlayback {
   }
 
   /**
-   * Reads the position again at the next half second, on which every phase and countdown changes.
+   * Reads the position again just before the next half second, when phases and countdowns change.
    * This only keeps the screen punctual: with timers stopped, status events do all the work.
    */
   private scheduleTick(positionSec: number): void {

@@ -10,7 +10,7 @@ import { showNotice } from '../noticeStore';
 import { openPaywall } from '../proStore';
 import { InsufficientSpaceError, prepareTrack } from './prepareTrack';
 import { SessionPlayback } from './SessionPlayback';
-import { INITIAL_SESSION_STATE, type PauseReason } from './sessionStore';
+import { getCurrentPositionSec, INITIAL_SESSION_STATE, type PauseReason } from './sessionStore';
 
 export function isPlanLocked(plan: SessionPlan, isPro: boolean): boolean {
   const meditation = plan.kind === 'guided' ? findGuidedMeditation(plan.guidedId) : undefined;
@@ -56,11 +56,12 @@ export async function resumeSession(app: AppContext): Promise<void> {
 
 /** Ends the session at its current position, saves it and publishes the result. */
 export async function endSession(app: AppContext): Promise<void> {
-  const { status, activeSession, playback, positionSec } = app.sessionStore.getState();
+  const state = app.sessionStore.getState();
+  const { status, activeSession, playback } = state;
   if ((status !== 'playing' && status !== 'paused') || !activeSession) return;
   app.sessionStore.setState({ status: 'saving' });
 
-  const session = createSessionRecord(activeSession, playback?.getPositionSec() ?? positionSec);
+  const session = createSessionRecord(activeSession, getCurrentPositionSec(state));
   if (!session.completed) playback?.release('fade');
   const isSaved = isRecordable(session) && (await recordSession(app, session));
   app.sessionStore.setState({ status: 'idle', result: { session, isSaved } });

@@ -36,6 +36,11 @@ export function getRunningSession(state: SessionState): ActiveSession | null {
   return state.status === 'idle' ? null : state.activeSession;
 }
 
+/** Reads the player where there is one, because `positionSec` is up to half a second old. */
+export function getCurrentPositionSec(state: SessionState): number {
+  return state.playback?.getPositionSec() ?? state.positionSec;
+}
+
 export function isSessionPaused(state: SessionState): boolean {
   return state.status === 'paused' || state.status === 'resuming';
 }

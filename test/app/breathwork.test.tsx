@@ -73,31 +73,17 @@ describe('the player', () => {
     ]);
   });
 
-  test('changes the phase on time between two status events', async () => {
+  test.each([
+    ['changes the phase on time between two status events', 4, 500, 'Hold'],
+    ['changes the phase half a frame before its cue', 3.995, 500, 'Hold'],
+    ['keeps the phase while the audio stalls just before its cue', 3.98, 2000, 'Breathe in'],
+  ])('%s', async (_description, elapsedSec, timerDurationMs, expectedLabel) => {
     const phone = await launchApp();
     await startBoxBreathing();
     await phone.play(COUNT_IN_SEC + 3.75, 0.25);
-    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + 4;
-    await phone.advanceTimers(500);
-    expect(screen.getByTestId('player.phase')).toHaveTextContent('Hold');
-  });
-
-  test('changes the phase half a frame before its cue', async () => {
-    const phone = await launchApp();
-    await startBoxBreathing();
-    await phone.play(COUNT_IN_SEC + 3.75, 0.25);
-    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + 3.995;
-    await phone.advanceTimers(500);
-    expect(screen.getByTestId('player.phase')).toHaveTextContent('Hold');
-  });
-
-  test('keeps the phase while the audio stalls just before its cue', async () => {
-    const phone = await launchApp();
-    await startBoxBreathing();
-    await phone.play(COUNT_IN_SEC + 3.75, 0.25);
-    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + 3.98;
-    await phone.advanceTimers(2000);
-    expect(screen.getByTestId('player.phase')).toHaveTextContent('Breathe in');
+    phone.audio.getTrackPlayer().positionSec = COUNT_IN_SEC + elapsedSec;
+    await phone.advanceTimers(timerDurationMs);
+    expect(screen.getByTestId('player.phase')).toHaveTextContent(expectedLabel);
   });
 
   test('commits one render a second although status events come ten times as often', async () => {
